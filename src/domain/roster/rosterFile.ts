@@ -1,0 +1,105 @@
+import { ensureString } from 'ensure-string';
+
+import { parseCsv, type CsvTable } from '../csv/parseCsv';
+import { InputError } from '../InputError';
+import { normalizeText } from '../text';
+import type { AthleteDetails } from './athlete';
+import { countColumns, findColumns, readAthlete, type RosterColumns } from './rosterColumns';
+
+export interface RosterRow {
+  /** The row number that a spreadsheet shows. */
+  rowNumber: number;
+  details: AthleteDetails;
+}
+
+interface Header {
+  table: CsvTable;
+  rowIndex: number;
+  columns: RosterColumns;
+}
+
+const MAX_ROSTER_BYTES = 2 * 1024 * 1024;
+const MAX_ROSTER_ROWS = 500;
+const HEADER_SEARCH_ROW_COUNT = 50;
+const DELIMITERS = [',', ';', '\t'];
+/** Excel reads this line as the delimiter and does not count it as a row. */
+const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*(?:\r\n?|\n)/i;
+/** The first bytes of a ZIP archive (.xlsx, .numbers, .ods) and of an .xls workbook. */
+const WORKBOOK_SIGNATURES = [
+  [0x50, 0x4b, 0x03, 0x04],
+  [0xd0, 0xcf, 0x11, 0xe0],
+];
+
+export function assertRosterSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_ROSTER_BYTES) {
+    throw new InputError(
+      'This file is over 2 MB. Save only the name, team and bib columns as CSV, and try again.',
+    );
+  }
+}
+
+function assertNotWorkbook(bytes: Uint8Array): void {
+  if (
+    WORKBOOK_SIGNATURES.some((signature) => signature.every((byte, index) => bytes[index] === byte))
+  ) {
+    throw new InputError(
+      'This is a spreadsheet workbook, not a CSV file. Open it, choose Save As or Export, and pick CSV.',
+    );
+  }
+}
+
+function assertQuotesClosed({ unclosedQuoteRowNumber }: CsvTable): void {
+  if (unclosedQuoteRowNumber !== null) {
+    throw new InputError(
+      `There is an unclosed quote in row ${unclosedQuoteRowNumber}. Close or remove the " mark, and try again.`,
+    );
+  }
+}
+
+/** Returns the earliest row, under any delimiter, that names the most known columns. */
+function findHeader(tables: CsvTable[]): Header {
+  let best: Header | null = null;
+  for (const table of tables) {
+    for (const [rowIndex, cells] of table.rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
+      const columns = findColumns(cells);
+      if (columns && (!best || countColumns(columns) > countColumns(best.columns))) {
+        best = { table, rowIndex, columns };
+      }
+    }
+  }
+  if (best) return best;
+  tables.forEach(assertQuotesClosed);
+  throw new InputError(
+    'This file has no name column. Add a first row with the heading “name”, and try again.',
+  );
+}
+
+/** Returns the rows of a roster file that have content, or throws an InputError that refuses it. */
+export function readRosterRows(bytes: Uint8Array): RosterRow[] {
+  assertRosterSize(bytes.length);
+  assertNotWorkbook(bytes);
+
+  const text = ensureString(bytes);
+  const declaredDelimiter = SEPARATOR_LINE.exec(text)?.[1];
+  const delimiters = declaredDelimiter ? [declaredDelimiter] : DELIMITERS;
+  const body = text.replace(SEPARATOR_LINE, '');
+  const { table, rowIndex, columns } = findHeader(
+    delimiters.map((delimiter) => parseCsv(body, delimiter)),
+  );
+  assertQuotesClosed(table);
+
+  const headerLine = table.rows[rowIndex]?.join();
+  const rows = table.rows
+    .map((cells, index) => ({ cells, rowNumber: index + 1 }))
+    .slice(rowIndex + 1)
+    .filter(
+      ({ cells }) =>
+        cells.some((cell) => cell && normalizeText(cell)) && cells.join() !== headerLine,
+    );
+  if (rows.length > MAX_ROSTER_ROWS) {
+    throw new InputError(
+      `This file has ${rows.length} rows, and the limit is ${MAX_ROSTER_ROWS}. Split it into smaller files.`,
+    );
+  }
+  return rows.map(({ cells, rowNumber }) => ({ rowNumber, details: readAthlete(cells, columns) }));
+}
