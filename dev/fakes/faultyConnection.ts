@@ -1,0 +1,26 @@
+import type { SqlConnection } from '@/database/sql';
+
+export interface ConnectionFaults {
+  /** Each transaction runs its statements, then fails and rolls back, as on a full disk. */
+  areWritesFailing: boolean;
+  areReadsFailing: boolean;
+}
+
+/** Wraps `connection` so that it fails while a field of `faults` is true. */
+export function injectFaults(connection: SqlConnection, faults: ConnectionFaults): SqlConnection {
+  return {
+    execAsync: (sql) => connection.execAsync(sql),
+    runAsync: (sql, parameters) => connection.runAsync(sql, parameters),
+
+    async getAllAsync(sql, parameters) {
+      if (faults.areReadsFailing) throw new Error('disk I/O error');
+      return connection.getAllAsync(sql, parameters);
+    },
+
+    withTransactionAsync: (task) =>
+      connection.withTransactionAsync(async () => {
+        await task();
+        if (faults.areWritesFailing) throw new Error('database or disk is full');
+      }),
+  };
+}

@@ -1,0 +1,39 @@
+import { migrateDatabase } from './migrations';
+import type { SqlConnection } from './sql';
+
+type Task<Result> = (connection: SqlConnection) => Promise<Result>;
+
+/**
+ * One connection behind one serial queue. Overlapping expo-sqlite transactions roll each other
+ * back, and a read beside a transaction would see its uncommitted rows.
+ */
+export interface Database {
+  read<Result>(task: Task<Result>): Promise<Result>;
+  /** Runs `task` in one transaction, which rolls back when `task` rejects. */
+  write(task: Task<unknown>): Promise<void>;
+}
+
+/** Migrates the database behind `connection`. Rejects without changing a corrupt or newer one. */
+export async function openDatabase(connection: SqlConnection): Promise<Database> {
+  await migrateDatabase(connection);
+  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+
+  let queueTail: Promise<unknown> = Promise.resolve();
+
+  function enqueueTask<Result>(task: Task<Result>): Promise<Result> {
+    const result = queueTail.then(() => task(connection));
+    // The caller receives the rejection through `result`; later tasks must still run.
+    queueTail = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    read: enqueueTask,
+    write: (task) =>
+      enqueueTask(() =>
+        connection.withTransactionAsync(async () => {
+          await task(connection);
+        }),
+      ),
+  };
+}

@@ -1,0 +1,150 @@
+import { setOfficialTime } from '@/domain/race/corrections';
+import type { Race } from '@/domain/race/types';
+import {
+  buildAthlete,
+  buildEndedRace,
+  buildEvent,
+  buildStartedRace,
+  buildTemplate,
+  SAMPLE_EPOCH_MS,
+  type RaceOptions,
+} from '@dev/sampleData/builders';
+import { createTestDatabase } from '@test/support/testDatabase';
+
+import { deleteItem } from './archiveRepository';
+import { ALL_RACES, listRaceIds } from './historyRepository';
+import { getRace, saveRace } from './raceRepository';
+import { listPersonalRecords, listRecordRunnerIds } from './recordRepository';
+import { listTemplates } from './templateRepository';
+
+const athlete = buildAthlete('Maya Okafor');
+
+describe('deletion', () => {
+  it('removes the splits of a deleted race', async () => {
+    const { connection } = await createTestDatabase({
+      races: [buildEndedRace({ runners: [{ tapsMs: [60_000] }] })],
+    });
+
+    await deleteItem(connection, 'race', 'race');
+
+    expect(await connection.getAllAsync('SELECT * FROM splits', [])).toEqual([]);
+  });
+
+  it('keeps a deleted athlete’s results under their name', async () => {
+    const { connection } = await createTestDatabase({
+      athletes: [athlete],
+      races: [buildEndedRace({ runners: [{ athlete }] })],
+    });
+
+    await deleteItem(connection, 'athlete', athlete.id);
+
+    expect((await getRace(connection, 'race'))?.runners).toMatchObject([
+      { athleteId: null, displayName: 'Maya Okafor' },
+    ]);
+  });
+
+  it('removes a deleted athlete from templates', async () => {
+    const templates = [buildTemplate('Varsity', { runners: [{ athlete }, { name: 'Guest' }] })];
+    const { connection } = await createTestDatabase({ athletes: [athlete], templates });
+
+    await deleteItem(connection, 'athlete', athlete.id);
+
+    expect(await listTemplates(connection)).toMatchObject([
+      { runners: [{ displayName: 'Guest' }] },
+    ]);
+  });
+
+  it('still saves a running race whose athlete was deleted', async () => {
+    const { connection } = await createTestDatabase();
+
+    await saveRace(
+      connection,
+      buildStartedRace({ runners: [{ athlete, tapsMs: [60_000] }] }),
+      null,
+    );
+
+    expect((await getRace(connection, 'race'))?.runners[0].splits).toHaveLength(1);
+  });
+});
+
+describe('history search', () => {
+  const races = [
+    buildEndedRace({ id: 'percent', eventName: '100% effort' }),
+    buildEndedRace({ id: 'underscore', eventName: 'heat_2' }),
+    buildEndedRace({ id: 'quote', eventName: 'The "Big" Mile' }),
+    buildEndedRace({ id: 'accent', runners: [{ name: 'Zoë O’Neil' }] }),
+  ];
+
+  it.each([
+    ['%', ['percent']],
+    ['_', ['underscore']],
+    ['"', ['quote']],
+    ["ZOE o'neil", ['accent']],
+    ["' OR 1=1 --", []],
+  ])('reads %j as plain text', async (searchText, expected) => {
+    const { connection } = await createTestDatabase({ races });
+
+    expect(await listRaceIds(connection, { ...ALL_RACES, searchText })).toEqual(expected);
+  });
+});
+
+describe('personal records', () => {
+  /** A 1600 m on day `day`, with four equal laps. */
+  function buildResult(day: number, lapMs: number, options: RaceOptions = {}) {
+    const runners = [{ athlete, tapsMs: [1, 2, 3, 4].map((lap) => lap * lapMs) }];
+    return buildEndedRace({
+      id: `day${day}`,
+      startEpochMs: SAMPLE_EPOCH_MS + day * 86_400_000,
+      runners,
+      ...options,
+    });
+  }
+
+  async function listRecordTimesMs(races: Race[]) {
+    const { connection } = await createTestDatabase({ athletes: [athlete], races });
+    return (await listPersonalRecords(connection, athlete.id)).map((record) => record.finishMs);
+  }
+
+  const finishOnly = buildResult(2, 0, { runners: [{ athlete, finishMs: 200_000 }] });
+
+  it.each([
+    ['an archived race', { ...buildResult(2, 60_000), archived: true }],
+    ['a DNF', buildResult(2, 0, { runners: [{ athlete, tapsMs: [60_000] }] })],
+    ['a finish with missing splits', finishOnly],
+  ])('ignores %s', async (_title, race) => {
+    expect(await listRecordTimesMs([buildResult(1, 75_000), race])).toEqual([300_000]);
+  });
+
+  it('counts a finish with missing splits once it has an official time', async () => {
+    expect(
+      await listRecordTimesMs([
+        buildResult(1, 75_000),
+        setOfficialTime(finishOnly, 'day2-1', 290_000),
+      ]),
+    ).toEqual([290_000]);
+  });
+
+  it('keeps modes apart', async () => {
+    const indoor = buildResult(2, 80_000, {
+      course: { ...buildEvent('outdoor', 1600), mode: 'indoor' },
+    });
+
+    expect(await listRecordTimesMs([buildResult(1, 75_000), indoor])).toEqual([320_000, 300_000]);
+  });
+
+  it.each([
+    ['a first result', 'day1', []],
+    ['a time that beat the earlier best, although beaten since', 'day2', ['day2-1']],
+    ['a tie', 'day3', []],
+  ])('decides the mark for %s', async (_title, raceId, expected) => {
+    const races = [
+      buildResult(1, 75_000),
+      buildResult(2, 74_000),
+      buildResult(3, 74_000),
+      buildResult(4, 70_000),
+    ];
+    const { connection } = await createTestDatabase({ athletes: [athlete], races });
+
+    expect(await listRecordRunnerIds(connection, raceId)).toEqual(expected);
+  });
+});
