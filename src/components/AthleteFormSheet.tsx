@@ -1,0 +1,87 @@
+import { useState, type ReactNode } from 'react';
+
+import { validateAthleteName, type Athlete, type AthleteDetails } from '@/domain/roster/athlete';
+import { MAX_NAME_LENGTH, normalizeText } from '@/domain/text';
+import { useAthletes } from '@/hooks/queries';
+import { useSubmission } from '@/hooks/useSubmission';
+
+import { Button } from './ui/Button';
+import { flexStyles, Row } from './ui/Flex';
+import { Sheet } from './ui/Sheet';
+import { FieldError, TextField } from './ui/TextField';
+
+interface AthleteFormSheetProps {
+  /** Omitted for a new athlete. */
+  athlete?: Athlete;
+  onSubmit(details: AthleteDetails): Promise<void>;
+  onClose(): void;
+}
+
+export function AthleteFormSheet({ athlete, onSubmit, onClose }: AthleteFormSheetProps): ReactNode {
+  const athletes = useAthletes().data ?? [];
+  const [name, setName] = useState(athlete?.name ?? '');
+  const [team, setTeam] = useState(athlete?.team ?? '');
+  const [bibNumber, setBibNumber] = useState(athlete?.bibNumber ?? '');
+  const [nameError, setNameError] = useState<string | null>(null);
+  const { isBusy, errorMessage, submit } = useSubmission(onClose);
+
+  function changeName(text: string): void {
+    setName(text);
+    setNameError(null);
+  }
+
+  function saveAthlete(): void {
+    const otherAthletes = athletes.filter(({ id }) => id !== athlete?.id);
+    const error = name === athlete?.name ? null : validateAthleteName(name, otherAthletes);
+    setNameError(error);
+    if (error !== null) return;
+    submit(() =>
+      onSubmit({
+        name: normalizeText(name),
+        team: normalizeText(team) || null,
+        bibNumber: normalizeText(bibNumber) || null,
+      }),
+    );
+  }
+
+  const optionalFieldProps = {
+    placeholder: 'Optional',
+    maxLength: MAX_NAME_LENGTH,
+    style: flexStyles.fill,
+    onSubmitEditing: saveAthlete,
+  };
+  return (
+    <Sheet
+      title={athlete ? 'Edit athlete' : 'New athlete'}
+      footer={<Button label="Save" isBusy={isBusy} onPress={saveAthlete} />}
+      onClose={onClose}
+    >
+      <TextField
+        label="Name"
+        autoFocus={!athlete}
+        autoCapitalize="words"
+        value={name}
+        error={nameError}
+        onChangeText={changeName}
+        onSubmitEditing={saveAthlete}
+      />
+      <Row gap="md">
+        <TextField
+          label="Team"
+          autoCapitalize="words"
+          value={team}
+          onChangeText={setTeam}
+          {...optionalFieldProps}
+        />
+        <TextField
+          label="Bib number"
+          keyboardType="numbers-and-punctuation"
+          value={bibNumber}
+          onChangeText={setBibNumber}
+          {...optionalFieldProps}
+        />
+      </Row>
+      <FieldError message={errorMessage} />
+    </Sheet>
+  );
+}

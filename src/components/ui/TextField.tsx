@@ -1,0 +1,104 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+
+import { RADIUS, SPACING } from '@/themes/metrics';
+import { createThemedStyles, useTheme } from '@/themes/ThemeContext';
+import { INPUT_TEXT_STYLE } from '@/themes/typography';
+
+import { Column, flexStyles, Row } from './Flex';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function FieldError({ message }: { message?: string | null }): ReactNode {
+  if (!message) return null;
+  return (
+    <Row gap="xs">
+      <Icon name="alert-circle" size={16} color="danger" />
+      <Text
+        role="alert"
+        aria-live="polite"
+        variant="caption"
+        color="danger"
+        style={flexStyles.fill}
+      >
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  label: string;
+  isLabelHidden?: boolean;
+  error?: string | null;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  leading,
+  trailing,
+  style,
+  textAlign,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { colors, isDark } = useTheme();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Column gap="sm" style={style}>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="label" color="textMuted">
+          {label}
+        </Text>
+      )}
+      <Row
+        style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}
+      >
+        {leading}
+        <TextInput
+          aria-label={label}
+          autoCorrect={false}
+          returnKeyType="done"
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={1.5}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.accentText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, leading === undefined && styles.paddedInput, { textAlign }]}
+          {...inputProps}
+        />
+        {trailing}
+      </Row>
+      <FieldError message={error} />
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  box: {
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  focusedBox: { borderColor: colors.accentText },
+  invalidBox: { borderColor: colors.danger },
+  input: {
+    ...INPUT_TEXT_STYLE,
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: 0,
+    color: colors.textPrimary,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  paddedInput: { paddingHorizontal: SPACING.lg },
+}));

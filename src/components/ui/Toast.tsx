@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
+
+import { TONES, type Tone } from '@/themes/colors';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/themes/metrics';
+import { createThemedStyles } from '@/themes/ThemeContext';
+
+import { TextButton } from './Button';
+import { flexStyles, Row } from './Flex';
+import { Icon, type IconName } from './Icon';
+import { MaxFontScaleContext, Text } from './Text';
+
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+const TONE_ICONS = {
+  success: 'checkmark-circle',
+  warning: 'information-circle',
+  danger: 'alert-circle',
+} satisfies Partial<Record<Tone, IconName>>;
+
+export interface ToastContent {
+  message: string;
+  tone?: keyof typeof TONE_ICONS;
+  actions?: ToastAction[];
+}
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+
+export function showToast(content: ToastContent): void {
+  const isBrief = content.tone === 'success' && !content.actions;
+  ToastMessage.show({
+    type: 'app',
+    props: content,
+    visibilityTime: isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(content.message);
+}
+
+export function hideToast(): void {
+  ToastMessage.hide();
+}
+
+function Toast({ message, tone, actions = [] }: ToastContent): ReactNode {
+  return (
+    // On Live Race the toast must stay within the header, clear of the cards.
+    <MaxFontScaleContext value={1.15}>
+      <Row role="alert" gap="md" style={useStyles().toast}>
+        {tone && <Icon name={TONE_ICONS[tone]} color={TONES[tone].text} />}
+        <Text variant="strong" size={13} numberOfLines={3} style={flexStyles.fill}>
+          {message}
+        </Text>
+        {actions.map(({ label, onPress }) => (
+          <TextButton
+            key={label}
+            label={label}
+            onPress={() => {
+              hideToast();
+              onPress();
+            }}
+          />
+        ))}
+      </Row>
+    </MaxFontScaleContext>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  app: ({ isVisible, props }) => isVisible && <Toast {...props} />,
+};
+
+export function ToastHost(): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return <ToastMessage type="app" config={TOAST_CONFIG} topOffset={top + SPACING.xs} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    width: '95%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    minHeight: 74,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: `0 4px 16px ${colors.pressedFill}`,
+  },
+}));

@@ -1,0 +1,36 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { showToast } from '@/components/ui/Toast';
+import { updateRace } from '@/database/raceRepository';
+import type { SqlConnection } from '@/database/sql';
+import type { Race } from '@/domain/race/types';
+
+import { useRuntime } from './useRuntime';
+
+export const WRITE_ERROR_MESSAGE =
+  'Couldn’t save. Check that your phone has free storage, then try again.';
+
+export function showWriteError(): void {
+  showToast({ tone: 'danger', message: WRITE_ERROR_MESSAGE });
+}
+
+type Write = (task: (connection: SqlConnection) => Promise<unknown>) => Promise<void>;
+
+/** Returns a function that runs a transaction outside Live Race and then refreshes every query. */
+export function useWrite(): Write {
+  const { database, raceBuffer } = useRuntime();
+  const queryClient = useQueryClient();
+  return async (task) => {
+    // Staged taps go first, or their retry would overwrite this change.
+    await raceBuffer.flush();
+    await database.write(task);
+    void queryClient.invalidateQueries();
+  };
+}
+
+export type UpdateRace = (transform: (race: Race) => Race) => Promise<void>;
+
+export function useUpdateRace(raceId: string): UpdateRace {
+  const write = useWrite();
+  return (transform) => write((connection) => updateRace(connection, raceId, transform));
+}
