@@ -1,0 +1,4 @@
+export { ErrorBoundary } from '@/bootstrap/ErrorScreens';
+export { RootLayout as default } from '@/bootstrap/RootLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

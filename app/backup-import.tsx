@@ -1,0 +1,1 @@
+export { BackupImportScreen as default } from '@/features/backupImport/BackupImportScreen';

@@ -1,0 +1,1 @@
+export { LiveRaceScreen as default } from '@/features/liveRace/LiveRaceScreen';

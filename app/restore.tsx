@@ -1,0 +1,1 @@
+export { RestoreCenterScreen as default } from '@/features/restoreCenter/RestoreCenterScreen';

@@ -1,0 +1,1 @@
+export { VideoExportScreen as default } from '@/features/videoExport/VideoExportScreen';

@@ -1,0 +1,38 @@
+import { router, Stack, usePathname } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { ToastHost } from '@/components/ui/Toast';
+import { useRuntime } from '@/hooks/useRuntime';
+import { selectActiveRace } from '@/stores/raceStore';
+import { useTheme } from '@/themes/ThemeContext';
+
+import { useStoreToasts } from './useStoreToasts';
+
+function useReturnToActiveRace(): void {
+  const { raceStore } = useRuntime();
+  const [launchPathname] = useState(usePathname());
+  useEffect(() => {
+    if (selectActiveRace(raceStore.getState()) && launchPathname !== '/live') router.push('/live');
+  }, [raceStore, launchPathname]);
+}
+
+export function RootLayout(): ReactNode {
+  const { colors, isDark } = useTheme();
+  useReturnToActiveRace();
+  useStoreToasts();
+
+  return (
+    <>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      >
+        <Stack.Screen name="(tabs)" />
+        {/* iOS can swipe back from anywhere on the screen, which would cancel a sliding tap. */}
+        <Stack.Screen name="live" options={{ gestureEnabled: false, animation: 'none' }} />
+      </Stack>
+      <ToastHost />
+    </>
+  );
+}

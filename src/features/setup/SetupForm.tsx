@@ -1,0 +1,131 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { flexStyles, Row } from '@/components/ui/Flex';
+import { ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { FieldError, TextField } from '@/components/ui/TextField';
+import { hideToast, showToast } from '@/components/ui/Toast';
+import { getDefaultEventName } from '@/domain/course/describeCourse';
+import type { RaceSetup, Template } from '@/domain/race/types';
+import type { Athlete } from '@/domain/roster/athlete';
+import { useRuntime } from '@/hooks/useRuntime';
+
+import { CourseFields } from './CourseFields';
+import { DiscardGuard } from './DiscardGuard';
+import { RunnerFields } from './RunnerFields';
+import { SaveTemplateSheet } from './SaveTemplateSheet';
+import { useSetupForm } from './useSetupForm';
+
+interface SetupFormProps {
+  initialSetup: RaceSetup | null;
+  initialTemplate: Template | null;
+  athletes: Athlete[];
+}
+
+export function SetupForm({ initialSetup, initialTemplate, athletes }: SetupFormProps): ReactNode {
+  const { raceStore } = useRuntime();
+  const [status, setStatus] = useState<'clean' | 'edited' | 'refused'>('clean');
+  const [template, setTemplate] = useState(initialTemplate);
+  const [setupToSave, setSetupToSave] = useState<RaceSetup | null>(null);
+  const form = useSetupForm(initialSetup, athletes, () => setStatus('edited'));
+  const { values, course, changeValues } = form;
+
+  function submitSetup(minRunnerCount: 0 | 1): RaceSetup | null {
+    const setup = form.submitSetup(minRunnerCount);
+    if (setup === null) setStatus('refused');
+    return setup;
+  }
+
+  function openRace(): void {
+    const setup = submitSetup(1);
+    if (setup === null) return;
+    if (raceStore.getState().race?.state === 'running') {
+      const returnAction = { label: 'Go to race', onPress: () => router.replace('/live') };
+      showToast({
+        tone: 'warning',
+        message: 'Another race is still running.',
+        actions: [returnAction],
+      });
+    } else if (
+      raceStore
+        .getState()
+        .openRace({ ...setup, eventName: setup.eventName || getDefaultEventName(setup) })
+    ) {
+      // Nothing may cover START.
+      Keyboard.dismiss();
+      hideToast();
+      router.replace({ pathname: '/live', params: { templateId: template?.id } });
+    }
+  }
+
+  function adoptSavedTemplate(savedTemplate: Template): void {
+    setTemplate(savedTemplate);
+    setStatus('clean');
+  }
+
+  return (
+    <>
+      <ScreenScroll bottomEdge="footer">
+        <CourseFields
+          draft={values.draft}
+          course={course}
+          errors={form.errors}
+          onChange={form.changeDraft}
+        />
+        <TextField
+          label="Event name"
+          autoCapitalize="words"
+          placeholder={course ? getDefaultEventName(course) : undefined}
+          value={values.eventName}
+          error={form.eventNameError}
+          onChangeText={(eventName) => changeValues({ eventName })}
+        />
+        <RunnerFields form={form} />
+        <RowGroup>
+          <SwitchRow
+            label="Voice calling"
+            icon="volume-high"
+            value={values.voiceOn}
+            onChange={(voiceOn) => changeValues({ voiceOn })}
+          />
+          <SwitchRow
+            label="Coach mode"
+            icon="grid"
+            value={values.coachMode}
+            onChange={(coachMode) => changeValues({ coachMode })}
+          />
+        </RowGroup>
+      </ScreenScroll>
+      <ScreenFooter>
+        {status === 'refused' && <FieldError message="Check the marked field above." />}
+        <Row gap="sm">
+          <Button
+            label="Save as template"
+            variant="secondary"
+            style={flexStyles.shrink}
+            onPress={() => setSetupToSave(submitSetup(0))}
+          />
+          <Button label="Start" style={flexStyles.grow} onPress={openRace} />
+        </Row>
+      </ScreenFooter>
+      {setupToSave && (
+        <SaveTemplateSheet
+          setup={setupToSave}
+          template={template}
+          onSaved={adoptSavedTemplate}
+          onClose={() => setSetupToSave(null)}
+        />
+      )}
+      <DiscardGuard
+        hasUnsavedInput={
+          status !== 'clean' &&
+          Boolean(values.runners.length || values.typedName || values.eventName)
+        }
+      />
+    </>
+  );
+}
