@@ -1,0 +1,62 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+
+import type { Camera, CameraPreviewProps, PermissionResult, Recorder } from '@/services/video';
+
+import type { FakeFileStorage } from '../fakes/fileStorage';
+import { drawTrackScene, SCENE_SIZE } from './trackScene';
+
+const FRAME_INTERVAL_MS = 50;
+
+function createRecorder(canvas: HTMLCanvasElement, fileStorage: FakeFileStorage): Recorder {
+  const mediaRecorder = new MediaRecorder(canvas.captureStream());
+  return {
+    record: () =>
+      new Promise((resolve) => {
+        const startMs = performance.now();
+        mediaRecorder.ondataavailable = ({ data }) => {
+          const videoInfo = { ...SCENE_SIZE, durationMs: performance.now() - startMs };
+          resolve(fileStorage.addTemporaryFile({ content: data, videoInfo }));
+        };
+        mediaRecorder.start();
+      }),
+    stop: () => mediaRecorder.stop(),
+  };
+}
+
+/** A camera that films an animated canvas into a playable WebM file. */
+export function createCanvasCamera(
+  fileStorage: FakeFileStorage,
+  permission: PermissionResult,
+): Camera {
+  function Preview({ zoom, onReady }: CameraPreviewProps): ReactNode {
+    const canvasRef = useRef<HTMLCanvasElement>(null);
+
+    useEffect(() => {
+      const context = canvasRef.current?.getContext('2d');
+      if (!context) return;
+      const drawFrame = (): void => drawTrackScene(context, performance.now(), zoom);
+      drawFrame();
+      const timer = setInterval(drawFrame, FRAME_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [zoom]);
+
+    useEffect(() => {
+      if (canvasRef.current) onReady(createRecorder(canvasRef.current, fileStorage));
+    }, [onReady]);
+
+    return (
+      <canvas
+        ref={canvasRef}
+        {...SCENE_SIZE}
+        style={{ width: '100%', height: '100%', objectFit: 'cover' }}
+      />
+    );
+  }
+
+  return {
+    Preview,
+    fileExtension: 'webm',
+    requestPermissions: async () => permission,
+    findTemporaryRecording: () => null,
+  };
+}

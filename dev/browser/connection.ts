@@ -1,0 +1,40 @@
+import { mergeBackup } from '@/database/backupRepository';
+import { openDatabase } from '@/database/database';
+import type { SqlConnection } from '@/database/sql';
+import type { Backup } from '@/domain/backup/backup';
+import { openDeviceConnection } from '@/services/device/connection';
+
+import { injectFaults, type ConnectionFaults } from '../fakes/faultyConnection';
+import { createLargeHistory } from '../sampleData/largeHistory';
+import { createSeason } from '../sampleData/season';
+
+declare global {
+  interface Window {
+    /** Data to store before the app starts. Browser tests set it. */
+    previewSeed?: Backup;
+    /** Lets a browser test make the database fail at any moment. */
+    previewFaults?: ConnectionFaults;
+  }
+}
+
+function createSeed(seedName: string | null): Backup | undefined {
+  if (seedName === 'season') return createSeason(Date.now());
+  if (Number(seedName) > 0) return createLargeHistory(Number(seedName), Date.now());
+  return window.previewSeed;
+}
+
+export async function openPreviewConnection(
+  seedName: string | null,
+  fault: string | null,
+): Promise<SqlConnection> {
+  const connection = await openDeviceConnection();
+  const database = await openDatabase(connection);
+  const seed = createSeed(seedName);
+  if (seed) await database.write((transaction) => mergeBackup(transaction, seed));
+
+  window.previewFaults = {
+    areWritesFailing: fault === 'write-failed',
+    areReadsFailing: fault === 'database-unreadable',
+  };
+  return injectFaults(connection, window.previewFaults);
+}

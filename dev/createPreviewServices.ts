@@ -1,0 +1,45 @@
+import { randomUUID } from 'expo-crypto';
+
+import { deviceClock } from '@/services/device/clock';
+import { deviceSpeech } from '@/services/device/speech';
+import type { Services } from '@/services/services';
+
+import {
+  browserFilePicker,
+  createBrowserShareSheet,
+  createBrowserViewCapture,
+} from './browser/files';
+import { createCanvasCamera } from './browser/canvasCamera';
+import { openPreviewConnection } from './browser/connection';
+import { pointerTouchSurface } from './browser/touchSurface';
+import { createBrowserVideoPlayer } from './browser/videoPlayer';
+import { createFakeFileStorage } from './fakes/fileStorage';
+import { createFakeVideoRenderer } from './fakes/videoRenderer';
+
+/** `seed` selects sample data and `fault` a failure. docs/development.md lists the values. */
+export function createPreviewServices(parameters: URLSearchParams): Services {
+  const fault = parameters.get('fault');
+  const fileStorage = createFakeFileStorage();
+  const videoRenderer = createFakeVideoRenderer(fileStorage);
+  if (fault === 'low-storage') fileStorage.availableBytes = 0;
+  videoRenderer.isFailing = fault === 'render-failed';
+  const permission = fault === 'camera-denied' || fault === 'microphone-denied' ? fault : 'granted';
+
+  return {
+    audioSession: { allowHapticsWhileRecording() {}, restoreSilentSwitch() {} },
+    camera: createCanvasCamera(fileStorage, permission),
+    clock: deviceClock,
+    filePicker: browserFilePicker,
+    fileStorage,
+    haptics: { play() {} },
+    shareSheet: createBrowserShareSheet(fileStorage),
+    speech: deviceSpeech,
+    touchSurface: pointerTouchSurface,
+    VideoPlayer: createBrowserVideoPlayer(fileStorage),
+    videoRenderer,
+    viewCapture: createBrowserViewCapture(fileStorage),
+    createId: randomUUID,
+    openConnection: () => openPreviewConnection(parameters.get('seed'), fault),
+    openSystemSettings: async () => window.alert('A phone opens its settings for Bell Lap here.'),
+  };
+}
