@@ -1,5 +1,7 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const { readdirSync } = require('node:fs');
+
+const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'bench/**'];
@@ -16,7 +18,7 @@ const ALLOWED_IMPORTS = {
   features: ['domain', 'themes', 'database', 'services', 'stores', 'hooks', 'components'],
 };
 
-const featureNames = require('node:fs').readdirSync('src/features');
+const featureNames = readdirSync('src/features');
 
 const importZones = [
   ...Object.entries(ALLOWED_IMPORTS).map(([layer, allowedLayers]) => ({
@@ -36,6 +38,19 @@ const importZones = [
 module.exports = defineConfig([
   globalIgnores(['dev/dist', 'ios', 'android', '**/.expo', 'test-results']),
   expoConfig,
+  {
+    settings: { 'import/internal-regex': '^@(dev|test)?/' },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   { files: ['**/*.{ts,tsx}'], extends: [typescriptEslint.configs.recommended] },
   {
     files: ['**/*.{ts,tsx}'],

@@ -4,13 +4,13 @@ import { deviceClock } from '@/services/device/clock';
 import { deviceSpeech } from '@/services/device/speech';
 import type { Services } from '@/services/services';
 
+import { createCanvasCamera } from './browser/canvasCamera';
+import { openPreviewConnection } from './browser/connection';
 import {
   browserFilePicker,
   createBrowserShareSheet,
   createBrowserViewCapture,
 } from './browser/files';
-import { createCanvasCamera } from './browser/canvasCamera';
-import { openPreviewConnection } from './browser/connection';
 import { pointerTouchSurface } from './browser/touchSurface';
 import { createBrowserVideoPlayer } from './browser/videoPlayer';
 import { createFakeFileStorage } from './fakes/fileStorage';

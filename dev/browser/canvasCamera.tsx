@@ -2,8 +2,8 @@ import { useEffect, useRef, type ReactNode } from 'react';
 
 import type { Camera, CameraPreviewProps, PermissionResult, Recorder } from '@/services/video';
 
-import type { FakeFileStorage } from '../fakes/fileStorage';
 import { drawTrackScene, SCENE_SIZE } from './trackScene';
+import type { FakeFileStorage } from '../fakes/fileStorage';
 
 const FRAME_INTERVAL_MS = 50;
 

@@ -3,8 +3,8 @@ import { useMemo, type ReactNode } from 'react';
 import { DeviceVideoPlayer } from '@/services/device/videoPlayer';
 import type { VideoPlayer, VideoPlayerProps } from '@/services/video';
 
-import type { FakeFileStorage } from '../fakes/fileStorage';
 import { createObjectUrl } from './files';
+import type { FakeFileStorage } from '../fakes/fileStorage';
 
 /** The device's player, given a URL for the file in memory. */
 export function createBrowserVideoPlayer(fileStorage: FakeFileStorage): VideoPlayer {

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { parseTime } from '@/domain/time/parseTime';
-import { SAMPLE_NAMES } from '@dev/sampleData/builders';
+import { buildReadyRace, SAMPLE_NAMES } from '@dev/sampleData/builders';
 
 import {
   expect,
@@ -82,6 +82,27 @@ test('records no split for a touch on the Stop sheet', async ({ page }) => {
   await pressButtons(page, 'Stop', 'Keep timing');
 
   await expect(page.getByText('0/4')).toHaveCount(10);
+});
+
+test('starts while a toast is showing', async ({ page }) => {
+  await openLiveRace(page, buildReadyRace(), { path: '/live?fault=camera-denied' });
+  const { x, y } = await getCenter(getButton(page, 'Start clock'));
+  await pressButtons(page, 'Record video');
+  await getButton(page, 'Open Settings').hover();
+
+  await page.touchscreen.tap(x, y);
+
+  await expect(page.getByRole('timer')).toBeVisible();
+});
+
+test('records a touch that just misses the edge of SPLIT', async ({ page }) => {
+  await openLiveRace(page, buildHeat({ runnerCount: 10, lapCount: 4, tapCount: 0 }));
+  await getButton(page, 'Split Elena Ruiz').hover();
+  const { x, y, width } = await getBox(getButton(page, 'Split Elena Ruiz'));
+
+  await page.mouse.click(x + width + 3, y - 3);
+
+  await expect(page.getByTestId('card-2')).toContainText('1/4');
 });
 
 test('measures the targets again when the camera opens', async ({ page }) => {

@@ -1,14 +1,14 @@
 import { buildReadyRace } from '@dev/sampleData/builders';
 
+import { defineScenario } from './scenario';
 import { openLiveRace, pressButtons, setFaults } from '../support/preview';
 import { buildHeat, createHeatOptions } from '../support/sampleRaces';
-import { defineScene } from './scene';
 
 for (const layout of ['standard', 'coach']) {
   const coachMode = layout === 'coach';
 
   for (const runnerCount of [1, 2, 3, 5, 10]) {
-    defineScene(`live ${layout} ${runnerCount}`, async ({ page, settings, saveScreenshot }) => {
+    defineScenario(`live ${layout} ${runnerCount}`, async ({ page, settings, saveScreenshot }) => {
       const race = buildHeat({
         runnerCount,
         lapCount: 8,
@@ -21,7 +21,7 @@ for (const layout of ['standard', 'coach']) {
     });
   }
 
-  defineScene(`live ${layout} extreme`, async ({ page, settings, saveScreenshot }) => {
+  defineScenario(`live ${layout} extreme`, async ({ page, settings, saveScreenshot }) => {
     const race = buildHeat({
       runnerCount: 10,
       lapCount: 100,
@@ -37,7 +37,7 @@ for (const layout of ['standard', 'coach']) {
     await saveScreenshot(`live-${layout}-undo`);
   });
 
-  defineScene(`live ${layout} ready`, async ({ page, settings, saveScreenshot }) => {
+  defineScenario(`live ${layout} ready`, async ({ page, settings, saveScreenshot }) => {
     await openLiveRace(
       page,
       buildReadyRace(createHeatOptions({ runnerCount: 4, lapCount: 4, coachMode })),
@@ -47,7 +47,7 @@ for (const layout of ['standard', 'coach']) {
   });
 }
 
-defineScene('live dialogs', async ({ page, settings, saveScreenshot }) => {
+defineScenario('live dialogs', async ({ page, settings, saveScreenshot }) => {
   const race = buildHeat({ runnerCount: 7, lapCount: 4, tapCount: 0 });
   await openLiveRace(page, race, { settings, path: '/live?fault=camera-denied' });
   await pressButtons(page, 'Stop');

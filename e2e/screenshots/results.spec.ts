@@ -1,5 +1,6 @@
 import { createSeason } from '@dev/sampleData/season';
 
+import { defineScenario } from './scenario';
 import {
   downloadFile,
   fillField,
@@ -10,9 +11,8 @@ import {
   test,
 } from '../support/preview';
 import { buildHeat, buildIrregularRace } from '../support/sampleRaces';
-import { defineScene } from './scene';
 
-defineScene('results', async ({ page, settings, saveScreenshot }) => {
+defineScenario('results', async ({ page, settings, saveScreenshot }) => {
   await openPreview(page, '/results/meet-0', { ...createSeason(Date.now()), settings });
   await getButton(page, 'Share card').waitFor();
   await saveScreenshot('results');
@@ -20,7 +20,7 @@ defineScene('results', async ({ page, settings, saveScreenshot }) => {
   await saveScreenshot('results-chart');
 });
 
-defineScene('results extreme', async ({ page, settings, saveScreenshot }) => {
+defineScenario('results extreme', async ({ page, settings, saveScreenshot }) => {
   await openPreview(page, '/results/race', {
     races: [buildHeat({ runnerCount: 10, lapCount: 100, isExtreme: true })],
     settings,
@@ -29,7 +29,7 @@ defineScene('results extreme', async ({ page, settings, saveScreenshot }) => {
   await saveScreenshot('results-extreme');
 });
 
-defineScene('results large chart', async ({ page, settings, saveScreenshot }) => {
+defineScenario('results large chart', async ({ page, settings, saveScreenshot }) => {
   await openPreview(page, '/results/race', {
     races: [buildHeat({ runnerCount: 10, lapCount: 25 })],
     settings,
@@ -43,7 +43,7 @@ defineScene('results large chart', async ({ page, settings, saveScreenshot }) =>
   await saveScreenshot('results-chart-selected');
 });
 
-defineScene('results corrections', async ({ page, settings, saveScreenshot }) => {
+defineScenario('results corrections', async ({ page, settings, saveScreenshot }) => {
   await openPreview(page, '/results/race', { races: [buildIrregularRace()], settings });
   await getButton(page, 'Share card').waitFor();
   await saveScreenshot('results-stopped');

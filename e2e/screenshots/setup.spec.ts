@@ -1,10 +1,10 @@
 import { createSeason } from '@dev/sampleData/season';
 
+import { defineScenario } from './scenario';
 import { fillField, getButton, openPreview, pressButtons, selectOption } from '../support/preview';
 import { LONG_NAMES } from '../support/sampleRaces';
-import { defineScene } from './scene';
 
-defineScene('setup from nothing', async ({ page, settings, saveScreenshot }) => {
+defineScenario('setup from nothing', async ({ page, settings, saveScreenshot }) => {
   await openPreview(page, '/', { settings });
   await pressButtons(page, 'New race');
   await saveScreenshot('setup-empty');
@@ -26,7 +26,7 @@ defineScene('setup from nothing', async ({ page, settings, saveScreenshot }) => 
   await saveScreenshot('setup-discard');
 });
 
-defineScene('setup from a template', async ({ page, settings, saveScreenshot }) => {
+defineScenario('setup from a template', async ({ page, settings, saveScreenshot }) => {
   await openPreview(page, '/', { ...createSeason(Date.now()), settings });
   await pressButtons(page, 'Varsity 1600', 'Set goal for Maya Okafor');
   await saveScreenshot('setup-goal');

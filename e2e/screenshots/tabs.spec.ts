@@ -2,6 +2,7 @@ import { serializeBackup } from '@/domain/backup/backup';
 import { buildAthlete, buildTemplate } from '@dev/sampleData/builders';
 import { createSeason } from '@dev/sampleData/season';
 
+import { defineScenario } from './scenario';
 import {
   fillField,
   getButton,
@@ -13,7 +14,6 @@ import {
 } from '../support/preview';
 import { buildHeat, buildIrregularRace, LONG_EVENT_NAME, LONG_NAMES } from '../support/sampleRaces';
 import { swipeLeft } from '../support/touch';
-import { defineScene } from './scene';
 
 const DATA_SETS = {
   empty: {},
@@ -31,7 +31,7 @@ const DATA_SETS = {
 };
 
 for (const [dataName, data] of Object.entries(DATA_SETS)) {
-  defineScene(`tabs ${dataName}`, async ({ page, settings, saveScreenshot }) => {
+  defineScenario(`tabs ${dataName}`, async ({ page, settings, saveScreenshot }) => {
     await openPreview(page, '/', { ...data, settings });
     for (const tabName of ['Race', 'History', 'Roster']) {
       await openTab(page, tabName);
@@ -44,7 +44,7 @@ for (const [dataName, data] of Object.entries(DATA_SETS)) {
   });
 }
 
-defineScene('archive and settings', async ({ page, settings, saveScreenshot }) => {
+defineScenario('archive and settings', async ({ page, settings, saveScreenshot }) => {
   await openPreview(page, '/', { ...DATA_SETS.season, settings });
   await pressButtons(page, 'Options for Indoor 3000');
   await saveScreenshot('template-menu');
@@ -66,7 +66,7 @@ defineScene('archive and settings', async ({ page, settings, saveScreenshot }) =
   await saveScreenshot('delete-dialog');
 });
 
-defineScene('roster import', async ({ page, settings, saveScreenshot }) => {
+defineScenario('roster import', async ({ page, settings, saveScreenshot }) => {
   await openPreview(page, '/roster', { athletes: [buildAthlete('Maya Okafor')], settings });
   await pressButtons(page, 'Add athlete', 'Save');
   await saveScreenshot('athlete-form');
@@ -81,7 +81,7 @@ defineScene('roster import', async ({ page, settings, saveScreenshot }) => {
   await saveScreenshot('import-preview');
 });
 
-defineScene('backup and errors', async ({ page, settings, saveScreenshot }) => {
+defineScenario('backup and errors', async ({ page, settings, saveScreenshot }) => {
   await openPreview(page, '/settings', { settings });
   await pickFile(page, 'Import backup', 'Bell-Lap-backup.json', serializeBackup(DATA_SETS.season));
   await saveScreenshot('backup-preview');

@@ -1,8 +1,8 @@
+import { defineScenario } from './scenario';
 import { getButton, openLiveRace, pressButtons } from '../support/preview';
 import { buildHeat } from '../support/sampleRaces';
-import { defineScene } from './scene';
 
-defineScene('video of one runner', async ({ page, settings, saveScreenshot }) => {
+defineScenario('video of one runner', async ({ page, settings, saveScreenshot }) => {
   const race = buildHeat({ runnerCount: 1, lapCount: 4, tapCount: 3, hasGoals: true });
   await openLiveRace(page, race, {
     settings,
@@ -30,9 +30,12 @@ defineScene('video of one runner', async ({ page, settings, saveScreenshot }) =>
 });
 
 for (const runnerCount of [2, 10]) {
-  defineScene(`video among ${runnerCount} runners`, async ({ page, settings, saveScreenshot }) => {
-    await openLiveRace(page, buildHeat({ runnerCount, lapCount: 8, tapCount: 4 }), { settings });
-    await pressButtons(page, 'Record video', 'Maya Okafor');
-    await saveScreenshot(`video-recording-${runnerCount}`);
-  });
+  defineScenario(
+    `video among ${runnerCount} runners`,
+    async ({ page, settings, saveScreenshot }) => {
+      await openLiveRace(page, buildHeat({ runnerCount, lapCount: 8, tapCount: 4 }), { settings });
+      await pressButtons(page, 'Record video', 'Maya Okafor');
+      await saveScreenshot(`video-recording-${runnerCount}`);
+    },
+  );
 }

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { ToastHost } from '@/components/ui/Toast';
-import { useRuntime } from '@/hooks/useRuntime';
+import { useRaceStore, useRuntime } from '@/hooks/useRuntime';
 import { selectActiveRace } from '@/stores/raceStore';
 import { useTheme } from '@/themes/ThemeContext';
 
@@ -15,6 +15,12 @@ function useReturnToActiveRace(): void {
   useEffect(() => {
     if (selectActiveRace(raceStore.getState()) && launchPathname !== '/live') router.push('/live');
   }, [raceStore, launchPathname]);
+}
+
+/** A toast must cover neither START, which is in the header, nor a card of a running race. */
+function RaceAwareToastHost(): ReactNode {
+  const isReady = useRaceStore((state) => state.race?.state === 'ready');
+  return <ToastHost isOverHeader={usePathname() === '/live' && !isReady} />;
 }
 
 export function RootLayout(): ReactNode {
@@ -32,7 +38,7 @@ export function RootLayout(): ReactNode {
         {/* iOS can swipe back from anywhere on the screen, which would cancel a sliding tap. */}
         <Stack.Screen name="live" options={{ gestureEnabled: false, animation: 'none' }} />
       </Stack>
-      <ToastHost />
+      <RaceAwareToastHost />
     </>
   );
 }

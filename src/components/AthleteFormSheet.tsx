@@ -8,7 +8,7 @@ import { useSubmission } from '@/hooks/useSubmission';
 import { Button } from './ui/Button';
 import { flexStyles, Row } from './ui/Flex';
 import { Sheet } from './ui/Sheet';
-import { FieldError, TextField } from './ui/TextField';
+import { TextField } from './ui/TextField';
 
 interface AthleteFormSheetProps {
   /** Omitted for a new athlete. */
@@ -53,6 +53,8 @@ export function AthleteFormSheet({ athlete, onSubmit, onClose }: AthleteFormShee
   return (
     <Sheet
       title={athlete ? 'Edit athlete' : 'New athlete'}
+      hasUnsavedInput={name + team + bibNumber !== ''}
+      errorMessage={errorMessage}
       footer={<Button label="Save" isBusy={isBusy} onPress={saveAthlete} />}
       onClose={onClose}
     >
@@ -81,7 +83,6 @@ export function AthleteFormSheet({ athlete, onSubmit, onClose }: AthleteFormShee
           {...optionalFieldProps}
         />
       </Row>
-      <FieldError message={errorMessage} />
     </Sheet>
   );
 }

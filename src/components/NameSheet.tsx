@@ -60,7 +60,7 @@ export function NameSheet({
     </>
   );
   return (
-    <Sheet title={title} footer={footer} onClose={onClose}>
+    <Sheet title={title} footer={footer} hasUnsavedInput={name !== initialName} onClose={onClose}>
       <TextField
         autoFocus
         label={fieldLabel}

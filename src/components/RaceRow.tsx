@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-
 import { SHORT_MODE_NAMES } from '@/domain/course/describeCourse';
 import type { RaceSummary } from '@/domain/race/types';
 import { formatFinalTime } from '@/domain/results/runnerResult';
@@ -8,22 +6,9 @@ import { formatDate } from '@/domain/time/formatDate';
 
 import { MODE_ICONS } from './raceAppearance';
 import { Badge } from './ui/Badge';
-import { Column } from './ui/Flex';
 import { IconTile } from './ui/IconTile';
 import type { ListRowProps } from './ui/ListRow';
 import { Text } from './ui/Text';
-
-function RaceOutcome({ race }: { race: RaceSummary }): ReactNode {
-  const isStopped = race.state === 'stopped';
-  return (
-    <Column align="flex-end">
-      {(race.bestFinishMs !== null || !isStopped) && (
-        <Text variant="metric">{formatFinalTime(race.bestFinishMs)}</Text>
-      )}
-      {isStopped && <Badge text="Stopped" tone="warning" />}
-    </Column>
-  );
-}
 
 /** Returns the content of a race's row, for any kind of list row. */
 export function getRaceRowProps(race: RaceSummary): ListRowProps {
@@ -34,8 +19,10 @@ export function getRaceRowProps(race: RaceSummary): ListRowProps {
   ];
   return {
     title: race.eventName,
+    value: <Text variant="metric">{formatFinalTime(race.bestFinishMs)}</Text>,
     subtitle: details.join(' · '),
+    badge: race.state === 'stopped' && <Badge text="Stopped" tone="warning" />,
     leading: <IconTile icon={MODE_ICONS[race.mode]} />,
-    trailing: <RaceOutcome race={race} />,
+    trailing: null,
   };
 }

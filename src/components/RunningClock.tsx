@@ -6,7 +6,7 @@ import { fitFontSize } from '@/themes/typography';
 
 import { Text, type TextProps } from './ui/Text';
 
-interface ClockProps extends Omit<TextProps, 'children'> {
+export interface ClockProps extends Omit<TextProps, 'children'> {
   size: number;
   /** The text shrinks to this width when the time gains digits. */
   maxWidth?: number;

@@ -38,7 +38,8 @@ export function TimeSheet({
   onSubmit,
   onClose,
 }: TimeSheetProps): ReactNode {
-  const [text, setText] = useState(initialMs === null ? '' : formatTime(initialMs));
+  const initialText = initialMs === null ? '' : formatTime(initialMs);
+  const [text, setText] = useState(initialText);
   const { isBusy, errorMessage, submit, clearError } = useSubmission();
   const timeMs = parseTime(text);
 
@@ -58,6 +59,7 @@ export function TimeSheet({
     <Sheet
       title={title}
       subtitle={subtitle}
+      hasUnsavedInput={text !== initialText}
       footer={<Button label={submitLabel} isBusy={isBusy} onPress={submitTime} />}
       onClose={onClose}
     >

@@ -52,6 +52,7 @@ export const MIGRATIONS = [
     searchKey TEXT NOT NULL
   );
   CREATE INDEX races_by_start ON races (archived, startEpochMs, id);
+  CREATE INDEX races_by_id ON races (id, archived, endEpochMs, mode, startEpochMs);
   CREATE INDEX races_active ON races (createdAt) WHERE endEpochMs IS NULL;
 
   CREATE TABLE race_runners (

@@ -3,10 +3,14 @@ import type { AthleteRace, RecordEvent, RecordResult } from '@/domain/results/re
 import type { Page } from './historyRepository';
 import type { SqlConnection } from './sql';
 
-/** The ended, unarchived races of one athlete. CROSS JOIN makes SQLite start from the athlete. */
+/**
+ * The ended, unarchived races of one athlete. CROSS JOIN makes SQLite start from the athlete, and
+ * the covering index spares it a read of each race's wide row.
+ */
 const ATHLETE_RACES = `
-  FROM race_runners CROSS JOIN races ON races.id = raceId
+  FROM race_runners CROSS JOIN races INDEXED BY races_by_id ON races.id = raceId
   WHERE athleteId = ? AND archived = 0 AND endEpochMs IS NOT NULL`;
+const NEWEST_FIRST = 'startEpochMs DESC, raceId DESC';
 const EVENT_RESULTS = `${ATHLETE_RACES} AND mode = ? AND recordDistanceM = ?`;
 
 export async function countAthleteRaces(
@@ -26,8 +30,12 @@ export function listAthleteRaces(
   page: Page,
 ): Promise<AthleteRace[]> {
   return connection.getAllAsync(
-    `SELECT raceId, eventName, mode, startEpochMs, finishMs, classification ${ATHLETE_RACES}
-     ORDER BY startEpochMs DESC, raceId DESC LIMIT ? OFFSET ?`,
+    `SELECT raceId, eventName, mode, startEpochMs, finishMs, classification
+     FROM race_runners JOIN races ON races.id = raceId
+     WHERE race_runners.rowid IN (
+       SELECT race_runners.rowid ${ATHLETE_RACES} ORDER BY ${NEWEST_FIRST} LIMIT ? OFFSET ?
+     )
+     ORDER BY ${NEWEST_FIRST}`,
     [athleteId, page.limit, page.offset],
   );
 }

@@ -12,7 +12,7 @@ export interface Settings {
 
 export const DEFAULT_SETTINGS: Settings = {
   coachMode: false,
-  voiceOn: false,
+  voiceOn: true,
   speechRate: 1,
   paceUnit: 'mile',
   themeName: 'dark',

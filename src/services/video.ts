@@ -55,7 +55,7 @@ export interface VideoRenderer {
 export interface AudioSession {
   /** iOS suppresses haptics while the microphone records, unless this is called. */
   allowHapticsWhileRecording(): void;
-  /** expo-video leaves the session in a category that ignores the silent switch. */
+  /** The camera and the player leave the session in a category that ignores the silent switch. */
   restoreSilentSwitch(): void;
 }
 

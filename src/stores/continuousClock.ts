@@ -12,15 +12,15 @@ const MIN_SLEEP_MS = 5;
 
 export function createContinuousClock(clock: Clock): ContinuousClock {
   let completedSleepMs = 0;
-  /** The wall clock's lead over the monotonic clock when the app left the foreground. */
-  let backgroundLeadMs: number | null = null;
+  /** The wall clock minus the monotonic clock when the app left the foreground. */
+  let backgroundOffsetMs: number | null = null;
 
-  function getLeadMs(): number {
+  function getClockOffsetMs(): number {
     return clock.getEpochMs() - clock.getMonotonicMs();
   }
 
   function getTotalSleepMs(): number {
-    const missedMs = backgroundLeadMs === null ? 0 : getLeadMs() - backgroundLeadMs;
+    const missedMs = backgroundOffsetMs === null ? 0 : getClockOffsetMs() - backgroundOffsetMs;
     return completedSleepMs + (missedMs >= MIN_SLEEP_MS ? missedMs : 0);
   }
 
@@ -28,7 +28,7 @@ export function createContinuousClock(clock: Clock): ContinuousClock {
     getContinuousMs: (monotonicMs = clock.getMonotonicMs()) => monotonicMs + getTotalSleepMs(),
     setForeground(isForeground) {
       completedSleepMs = getTotalSleepMs();
-      backgroundLeadMs = isForeground ? null : getLeadMs();
+      backgroundOffsetMs = isForeground ? null : getClockOffsetMs();
     },
   };
 }

@@ -57,7 +57,7 @@ interface ActiveRecording extends PendingRecording {
   startCallMs: number;
   stopCall: { reason: StopReason; timeMs: number } | null;
   /** Stops waiting for the camera's result. */
-  abandon?: () => void;
+  cancelWait?: () => void;
 }
 
 /** Recording stops early, because a full disk would also fail the writes of the race. */
@@ -76,11 +76,11 @@ function getFirstFrameMs({ startCallMs, stopCall }: ActiveRecording, durationMs:
   return isInterrupted ? startCallMs : stopCall.timeMs - durationMs;
 }
 
-/** Resolves to the temporary file's URI, or to null when the camera fails or is abandoned. */
+/** Resolves to the temporary file's URI, or to null when the camera fails or times out. */
 function waitForFile(recording: ActiveRecording): Promise<string | null> {
   return new Promise((resolve) => {
-    recording.abandon = () => resolve(null);
-    recording.recorder.record().then(resolve, recording.abandon);
+    recording.cancelWait = () => resolve(null);
+    recording.recorder.record().then(resolve, recording.cancelWait);
   });
 }
 
@@ -185,7 +185,7 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
         recording.stopCall = { reason, timeMs: continuousClock.getContinuousMs() };
         set({ status: 'saving' });
         recording.recorder.stop();
-        const timeout = setTimeout(() => recording.abandon?.(), STOP_TIMEOUT_MS);
+        const timeout = setTimeout(() => recording.cancelWait?.(), STOP_TIMEOUT_MS);
         await completion;
         clearTimeout(timeout);
       },

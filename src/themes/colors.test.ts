@@ -41,7 +41,7 @@ describe.each(Object.entries(THEMES))(
   'the %s theme',
   (_name, { colors, lineColors, glowStrength }) => {
     const background = parseColor(colors.background);
-    const grounds = [
+    const baseColors = [
       background,
       parseColor(colors.surface),
       ...Object.values(GLOW_COLORS).map((glow) =>
@@ -49,8 +49,8 @@ describe.each(Object.entries(THEMES))(
       ),
     ];
     const backgrounds = [
-      ...grounds,
-      ...grounds.map((ground) => blendColors(ground, parseColor(colors.cardFill))),
+      ...baseColors,
+      ...baseColors.map((baseColor) => blendColors(baseColor, parseColor(colors.cardFill))),
       parseColor(colors.surfaceRaised),
     ];
 

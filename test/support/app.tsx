@@ -3,7 +3,6 @@ import { renderRouter } from 'expo-router/testing-library';
 import { AppState, BackHandler, type AppStateStatus } from 'react-native';
 
 import { AppRoot } from '@/bootstrap/AppRoot';
-
 import type { Backup } from '@/domain/backup/backup';
 
 import { createFakeDevice, type FakeDevice } from './fakeDevice';

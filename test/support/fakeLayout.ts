@@ -8,7 +8,7 @@ export function getTargetRectangle(name: string) {
   if (!targetNames.includes(name)) targetNames.push(name);
   return {
     x: 0,
-    y: targetNames.indexOf(name) * TARGET_SIZE,
+    y: targetNames.indexOf(name) * 2 * TARGET_SIZE,
     width: TARGET_SIZE,
     height: TARGET_SIZE,
   };

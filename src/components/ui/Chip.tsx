@@ -51,7 +51,7 @@ export interface ChoiceProps<Value> {
 }
 
 /** Keeps the chips before the selected one in sight. */
-const SCROLL_LEAD = 180;
+const SCROLL_MARGIN = 180;
 
 /** A single choice among chips that scroll sideways, to the edges of the screen. */
 export function ChipGroup<Value>({
@@ -65,7 +65,7 @@ export function ChipGroup<Value>({
 
   function revealChip({ nativeEvent }: LayoutChangeEvent): void {
     scrollRef.current?.scrollTo({
-      x: Math.max(0, nativeEvent.layout.x - SCROLL_LEAD),
+      x: Math.max(0, nativeEvent.layout.x - SCROLL_MARGIN),
       animated: false,
     });
   }

@@ -13,7 +13,11 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ListRowProps {
   title: string;
   titleColor?: ColorName;
+  /** Ends the title's line, which leaves the subtitle the full width. */
+  value?: ReactNode;
   subtitle?: string | null;
+  /** Ends the subtitle's line. */
+  badge?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -21,7 +25,9 @@ export interface ListRowProps {
 export function ListRow({
   title,
   titleColor,
+  value,
   subtitle,
+  badge,
   leading,
   trailing,
 }: ListRowProps): ReactNode {
@@ -29,13 +35,19 @@ export function ListRow({
     <Row gap="md" style={styles.row}>
       {leading}
       <View style={flexStyles.fill}>
-        <Text variant="rowTitle" color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
+        <Row gap="sm">
+          <Text variant="rowTitle" color={titleColor} numberOfLines={2} style={flexStyles.fill}>
+            {title}
           </Text>
+          {value}
+        </Row>
+        {subtitle ? (
+          <Row gap="xs">
+            <Text variant="caption" color="textSecondary" numberOfLines={4} style={flexStyles.fill}>
+              {subtitle}
+            </Text>
+            {badge}
+          </Row>
         ) : null}
       </View>
       {trailing}
@@ -55,7 +67,9 @@ export interface PressableRowProps extends ListRowProps, Omit<TouchableProps, 'l
 export function PressableRow({
   title,
   titleColor,
+  value,
   subtitle,
+  badge,
   leading,
   trailing = <Chevron />,
   label = title,
@@ -66,7 +80,9 @@ export function PressableRow({
       <ListRow
         title={title}
         titleColor={titleColor}
+        value={value}
         subtitle={subtitle}
+        badge={badge}
         leading={leading}
         trailing={trailing}
       />

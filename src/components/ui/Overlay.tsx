@@ -1,5 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Keyboard,
+  Modal,
+  Pressable,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +20,8 @@ interface OverlayProps {
   label: string;
   justify: 'center' | 'flex-end';
   panelStyle: StyleProp<ViewStyle>;
+  /** A tap on the scrim then only dismisses the keyboard, so that it loses no typed text. */
+  hasUnsavedInput?: boolean;
   children: ReactNode;
   onClose(): void;
 }
@@ -22,6 +31,7 @@ export function Overlay({
   label,
   justify,
   panelStyle,
+  hasUnsavedInput,
   children,
   onClose,
 }: OverlayProps): ReactNode {
@@ -56,7 +66,7 @@ export function Overlay({
         aria-hidden
         tabIndex={-1}
         style={[StyleSheet.absoluteFill, styles.scrim]}
-        onPress={onClose}
+        onPress={hasUnsavedInput ? Keyboard.dismiss : onClose}
       />
       <KeyboardAvoidingView
         behavior="padding"

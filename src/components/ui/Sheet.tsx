@@ -15,6 +15,7 @@ interface SheetProps {
   subtitle?: string;
   /** Fills the screen and leaves scrolling to `children`, such as a long list. */
   isFullHeight?: boolean;
+  hasUnsavedInput?: boolean;
   /** Actions that stay in view, above the keyboard. */
   footer?: ReactNode;
   /** Shown above the footer. */
@@ -27,6 +28,7 @@ export function Sheet({
   title,
   subtitle,
   isFullHeight,
+  hasUnsavedInput,
   footer,
   errorMessage,
   children,
@@ -37,6 +39,7 @@ export function Sheet({
     <Overlay
       label={title}
       justify="flex-end"
+      hasUnsavedInput={hasUnsavedInput}
       panelStyle={[styles.sheet, isFullHeight && flexStyles.fill, { paddingBottom }]}
       onClose={onClose}
     >

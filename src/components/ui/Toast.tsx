@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
 
 import { TONES, type Tone } from '@/themes/colors';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/themes/metrics';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TAB_BAR_HEIGHT } from '@/themes/metrics';
 import { createThemedStyles } from '@/themes/ThemeContext';
 
 import { TextButton } from './Button';
 import { flexStyles, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
+import { useBottomMargin } from './Screen';
 import { MaxFontScaleContext, Text } from './Text';
 
 export interface ToastAction {
@@ -29,6 +30,7 @@ export interface ToastContent {
   actions?: ToastAction[];
 }
 
+const TOAST_HEIGHT = 74;
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
@@ -74,16 +76,29 @@ const TOAST_CONFIG: ToastConfig = {
   app: ({ isVisible, props }) => isVisible && <Toast {...props} />,
 };
 
-export function ToastHost(): ReactNode {
-  const { top } = useSafeAreaInsets();
-  return <ToastMessage type="app" config={TOAST_CONFIG} topOffset={top + SPACING.xs} />;
+/** Shows toasts over the header, or else above the tab bar or footer. A visible toast moves too. */
+export function ToastHost({ isOverHeader }: { isOverHeader: boolean }): ReactNode {
+  const top = useSafeAreaInsets().top + SPACING.xs;
+  const bottom = useBottomMargin() + TAB_BAR_HEIGHT + SPACING.sm;
+  return (
+    <View style={[useStyles().host, isOverHeader ? { top } : { bottom }]}>
+      <ToastMessage type="app" config={TOAST_CONFIG} topOffset={0} />
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  host: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: TOAST_HEIGHT,
+    pointerEvents: 'box-none',
+  },
   toast: {
     width: '95%',
     maxWidth: MAX_CONTENT_WIDTH,
-    minHeight: 74,
+    minHeight: TOAST_HEIGHT,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,

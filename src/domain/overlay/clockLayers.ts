@@ -1,7 +1,7 @@
 import { createRange, sumValues } from '../collections';
 import type { Rectangle } from '../geometry';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/formatTime';
 import { createLayer, type Layer } from './layer';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/formatTime';
 
 /** One character position of the clock, which appears when the race clock reaches `firstMs`. */
 type Column = { firstMs: number } & ({ unitMs: number; radix: number } | { separator: string });

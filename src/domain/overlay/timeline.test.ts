@@ -5,11 +5,11 @@ import { endedRaceArbitrary } from '@test/support/arbitraries';
 
 import { createRange } from '../collections';
 import type { Size } from '../geometry';
+import { getImageKey, isLayerVisible, type Layer } from './layer';
+import { createOverlayTimeline } from './timeline';
 import type { Race } from '../race/types';
 import { formatFinalTime } from '../results/runnerResult';
 import { formatTime } from '../time/formatTime';
-import { getImageKey, isLayerVisible, type Layer } from './layer';
-import { createOverlayTimeline } from './timeline';
 
 const PORTRAIT = { width: 1080, height: 1920 };
 

@@ -1,12 +1,12 @@
 import { getItem } from '../collections';
 import type { Size } from '../geometry';
+import { createClockLayers, getClockWidth } from './clockLayers';
+import { createLayer, type Layer } from './layer';
 import { getLastElapsedMs, getRaceEpochMs } from '../race/race';
 import type { Race, Runner, VideoClip } from '../race/types';
 import { formatFinalTime, getSplitLabels } from '../results/runnerResult';
 import { formatDate } from '../time/formatDate';
 import { formatTime } from '../time/formatTime';
-import { createClockLayers, getClockWidth } from './clockLayers';
-import { createLayer, type Layer } from './layer';
 
 // Layers are built in race time and design units, and converted to the clip at the end.
 const DESIGN_SHORT_SIDE = 540;

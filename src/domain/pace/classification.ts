@@ -1,5 +1,3 @@
-import type { Course } from '../course/course';
-import type { Classification } from '../race/types';
 import {
   comparePace,
   getSegments,
@@ -8,6 +6,8 @@ import {
   type PaceChange,
   type RunnerProgress,
 } from './segments';
+import type { Course } from '../course/course';
+import type { Classification } from '../race/types';
 
 export const CLASSIFICATION_NAMES: Record<Classification, string> = {
   negative: 'Negative',

@@ -8,8 +8,6 @@ import {
 import publishedRaces from '@test/fixtures/publishedRaces.json';
 import { OPEN_COURSE } from '@test/support/arbitraries';
 
-import type { Course, RaceMode } from '../course/course';
-import { formatTime } from '../time/formatTime';
 import {
   describeGoalDifference,
   getGoalDifferenceMs,
@@ -17,6 +15,8 @@ import {
   isOnBellLap,
   projectFinishMs,
 } from './projection';
+import type { Course, RaceMode } from '../course/course';
+import { formatTime } from '../time/formatTime';
 
 const FOUR_LAPS = buildLaps(4);
 const METRIC_MILE = buildEvent('outdoor', 1500);

@@ -1,9 +1,9 @@
 import { getItem } from '../collections';
+import { comparePace, getCumulativeWeights, getSegments, type PaceChange } from './segments';
 import type { Course } from '../course/course';
 import { getLastElapsedMs } from '../race/race';
 import type { Runner } from '../race/types';
 import { formatDifference } from '../time/formatTime';
-import { comparePace, getCumulativeWeights, getSegments, type PaceChange } from './segments';
 
 interface Coverage {
   coveredWeight: number;

@@ -2,11 +2,11 @@ import { getDifferences, getItem } from '../collections';
 import { getSplitLimit } from '../course/course';
 import { InputError } from '../InputError';
 import { formatCount } from '../text';
-import { formatTime } from '../time/formatTime';
 import { shiftClips } from './clips';
 import { getLastElapsedMs, getRunner, replaceRunner } from './race';
 import { insertTime, rebuildSplits } from './splits';
 import type { Race, Runner, RunnerStatus, SplitTime } from './types';
+import { formatTime } from '../time/formatTime';
 
 // Each function takes an ended race, and throws an InputError that states why it refuses.
 // `splitIndex` is `Split.index`, which starts at 1.

@@ -1,8 +1,8 @@
-import { MINUTE_MS, roundToHundredths } from '../time/formatTime';
 import { shiftClips } from './clips';
 import { getLastElapsedMs, getRaceEpochMs, getRunner, replaceRunner } from './race';
 import { rebuildSplits } from './splits';
 import type { Race, Runner } from './types';
+import { MINUTE_MS, roundToHundredths } from '../time/formatTime';
 
 export const RESUME_WINDOW_MS = 30 * MINUTE_MS;
 

@@ -1,8 +1,8 @@
 import { createRange, getItem, sumValues } from '../collections';
+import type { Runner } from './types';
 import { getSplitLimit, type Course } from '../course/course';
 import { getCumulativeWeights } from '../pace/segments';
 import { roundToHundredths } from '../time/formatTime';
-import type { Runner } from './types';
 
 /**
  * Returns the elapsed time of a probably missed tap: at even pace inside the split that is slowest

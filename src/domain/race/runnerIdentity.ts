@@ -1,8 +1,8 @@
 import { InputError } from '../InputError';
-import type { Athlete } from '../roster/athlete';
 import { getRunner, replaceRunner } from './race';
 import { validateNewRunner } from './runnerEntries';
 import type { Race } from './types';
+import type { Athlete } from '../roster/athlete';
 
 export function renameRunner(race: Race, runnerId: string, displayName: string): Race {
   const error = validateNewRunner(

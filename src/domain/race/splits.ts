@@ -1,6 +1,6 @@
+import type { Runner, RunnerStatus, SplitTime } from './types';
 import type { Course } from '../course/course';
 import { classifyRunner } from '../pace/classification';
-import type { Runner, RunnerStatus, SplitTime } from './types';
 
 /** Returns `runner` with `times` as its splits, and every value that derives from them. */
 export function rebuildSplits(

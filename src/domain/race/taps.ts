@@ -1,9 +1,9 @@
-import { getSplitLimit } from '../course/course';
-import { roundToHundredths } from '../time/formatTime';
 import { applyAutoStop, markDnf, reopenRunner } from './lifecycle';
 import { getLastElapsedMs, getRunner, replaceRunner } from './race';
 import { insertTime, rebuildSplits } from './splits';
 import type { Race, Runner } from './types';
+import { getSplitLimit } from '../course/course';
+import { roundToHundredths } from '../time/formatTime';
 
 export const DOUBLE_TAP_MS = 300;
 

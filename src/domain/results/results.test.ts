@@ -5,8 +5,6 @@ import { buildEndedRace, buildEvent, buildLaps } from '@dev/sampleData/builders'
 import { endedRaceArbitrary } from '@test/support/arbitraries';
 
 import { sumValues } from '../collections';
-import { getLastElapsedMs } from '../race/race';
-import type { Race } from '../race/types';
 import { createRaceFileName } from './fileName';
 import { createPaceSeries } from './paceSeries';
 import { createResultsCsv } from './resultsCsv';
@@ -14,6 +12,8 @@ import { formatPace, getAverageSplitMs, sortByResult } from './runnerResult';
 import { condenseRace } from './splitGroups';
 import { createTextSummary } from './textSummary';
 import { createTimeTicks } from './timeAxis';
+import { getLastElapsedMs } from '../race/race';
+import type { Race } from '../race/types';
 
 const EVEN_1500 = buildEndedRace({
   course: buildEvent('outdoor', 1500),

@@ -1,9 +1,9 @@
+import { sortByResult } from './runnerResult';
 import { escapeFormula, serializeCsv } from '../csv/serializeCsv';
 import { getRaceEpochMs } from '../race/race';
 import type { Race } from '../race/types';
 import { formatDate } from '../time/formatDate';
 import { formatCsvTime } from '../time/formatTime';
-import { sortByResult } from './runnerResult';
 
 const COLUMNS = [
   'race',

@@ -1,8 +1,8 @@
 import { getItem, splitIntoChunks } from '../collections';
+import { getSplitLabels, sortByResult } from './runnerResult';
 import type { Course } from '../course/course';
 import { getSegments, hasMissingSplits, mergeSegments } from '../pace/segments';
 import type { Race, Runner } from '../race/types';
-import { getSplitLabels, sortByResult } from './runnerResult';
 
 /** One split, or consecutive splits condensed into one time. */
 export interface SplitGroup {

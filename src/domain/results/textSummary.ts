@@ -1,10 +1,10 @@
+import { describeMissingSplits, formatFinalTime, sortByResult } from './runnerResult';
 import { describeCourse, MODE_NAMES } from '../course/describeCourse';
 import { describeClassification } from '../pace/classification';
 import { getRaceEpochMs } from '../race/race';
 import type { Race, Runner } from '../race/types';
 import { formatDate } from '../time/formatDate';
 import { formatTime } from '../time/formatTime';
-import { describeMissingSplits, formatFinalTime, sortByResult } from './runnerResult';
 
 /** Returns "May 1, 2027 · Outdoor Track · 4 × 400 m". */
 export function describeRace(race: Race): string {

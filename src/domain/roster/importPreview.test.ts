@@ -77,6 +77,30 @@ it('numbers rows as a spreadsheet does', () => {
   expect(rejectedRows).toMatchObject([{ rowNumber: 4 }]);
 });
 
+it('keeps the comma in a name of a one-column file', () => {
+  expect(previewText('name\nChen, Ivy').validRows).toMatchObject([
+    { details: { name: 'Chen, Ivy' } },
+  ]);
+});
+
+it('rejects a row whose unquoted comma would shift its columns', () => {
+  expect(previewText('name,team,bib\nWren Park,Lake, North,12').rejectedRows).toMatchObject([
+    { rowNumber: 2 },
+  ]);
+});
+
+it('rejects a separator line', () => {
+  expect(previewText('name\nIvy\n-----').rejectedRows).toMatchObject([
+    { reason: 'The name has no letters.' },
+  ]);
+});
+
+it('refuses UTF-16 without a byte order mark', () => {
+  expect(() => createImportPreview(Buffer.from('name\nIvy', 'utf16le'), [])).toThrow(
+    'not plain text',
+  );
+});
+
 it('accepts 500 rows', () => {
   expect(previewText(createRosterText(500)).validRows).toHaveLength(500);
 });

@@ -8,10 +8,18 @@ export interface ExcludedRow extends RosterRow {
 
 export interface ImportPreview {
   validRows: RosterRow[];
-  /** Rows with an invalid name. */
+  /** Rows with an invalid name or too many cells. */
   rejectedRows: ExcludedRow[];
   /** Rows that repeat an athlete or an earlier row. */
   skippedRows: ExcludedRow[];
+}
+
+function getRejectReason({ details, hasExtraCells }: RosterRow): string | null {
+  if (hasExtraCells)
+    return 'It has more columns than the heading. Put quotes around text with a comma.';
+  // A separator line such as "-----" is no athlete.
+  if (/^[^\p{L}\p{N}]+$/u.test(details.name)) return 'The name has no letters.';
+  return validateName(details.name);
 }
 
 /** Sorts the rows of a roster file into valid, rejected and skipped, or throws an InputError. */
@@ -23,7 +31,7 @@ export function createImportPreview(bytes: Uint8Array, athletes: Athlete[]): Imp
 
   for (const row of readRosterRows(bytes)) {
     const nameKey = getNameKey(row.details.name);
-    const rejectReason = validateName(row.details.name);
+    const rejectReason = getRejectReason(row);
     const skipReason = skipReasons.get(nameKey);
     if (rejectReason) {
       preview.rejectedRows.push({ ...row, reason: rejectReason });

@@ -10,12 +10,16 @@ export interface RosterRow {
   /** The row number that a spreadsheet shows. */
   rowNumber: number;
   details: AthleteDetails;
+  /** True when the row has content past the header's last cell, so its columns may be shifted. */
+  hasExtraCells: boolean;
 }
 
 interface Header {
   table: CsvTable;
   rowIndex: number;
+  cells: string[];
   columns: RosterColumns;
+  overflowRowCount: number;
 }
 
 const MAX_ROSTER_BYTES = 2 * 1024 * 1024;
@@ -56,17 +60,32 @@ function assertQuotesClosed({ unclosedQuoteRowNumber }: CsvTable): void {
   }
 }
 
-/** Returns the earliest row, under any delimiter, that names the most known columns. */
+function hasContent(cells: string[]): boolean {
+  return cells.some((cell) => cell !== '' && normalizeText(cell) !== '');
+}
+
+function listHeaderCandidates(table: CsvTable): Header[] {
+  return table.rows.slice(0, HEADER_SEARCH_ROW_COUNT).flatMap((cells, rowIndex) => {
+    const columns = findColumns(cells);
+    if (columns === null) return [];
+    const nextRows = table.rows.slice(rowIndex + 1, rowIndex + 1 + MAX_ROSTER_ROWS);
+    const overflowRowCount = nextRows.filter((row) => hasContent(row.slice(cells.length))).length;
+    return { table, rowIndex, cells, columns, overflowRowCount };
+  });
+}
+
+/**
+ * Returns the row, under any delimiter, that names the most known columns. A one-column header
+ * matches every delimiter, so the one that splits the fewest rows below it wins.
+ */
 function findHeader(tables: CsvTable[]): Header {
-  let best: Header | null = null;
-  for (const table of tables) {
-    for (const [rowIndex, cells] of table.rows.slice(0, HEADER_SEARCH_ROW_COUNT).entries()) {
-      const columns = findColumns(cells);
-      if (columns && (!best || countColumns(columns) > countColumns(best.columns))) {
-        best = { table, rowIndex, columns };
-      }
-    }
-  }
+  const [best] = tables
+    .flatMap(listHeaderCandidates)
+    .sort(
+      (first, second) =>
+        countColumns(second.columns) - countColumns(first.columns) ||
+        first.overflowRowCount - second.overflowRowCount,
+    );
   if (best) return best;
   tables.forEach(assertQuotesClosed);
   throw new InputError(
@@ -80,26 +99,35 @@ export function readRosterRows(bytes: Uint8Array): RosterRow[] {
   assertNotWorkbook(bytes);
 
   const text = ensureString(bytes);
+  if (text.includes('\0')) {
+    throw new InputError(
+      'This file is not plain text. Save the roster as CSV UTF-8, and try again.',
+    );
+  }
   const declaredDelimiter = SEPARATOR_LINE.exec(text)?.[1];
   const delimiters = declaredDelimiter ? [declaredDelimiter] : DELIMITERS;
   const body = text.replace(SEPARATOR_LINE, '');
-  const { table, rowIndex, columns } = findHeader(
-    delimiters.map((delimiter) => parseCsv(body, delimiter)),
-  );
+  const {
+    table,
+    rowIndex,
+    cells: headerCells,
+    columns,
+  } = findHeader(delimiters.map((delimiter) => parseCsv(body, delimiter)));
   assertQuotesClosed(table);
 
-  const headerLine = table.rows[rowIndex]?.join();
+  const headerLine = headerCells.join();
   const rows = table.rows
     .map((cells, index) => ({ cells, rowNumber: index + 1 }))
     .slice(rowIndex + 1)
-    .filter(
-      ({ cells }) =>
-        cells.some((cell) => cell && normalizeText(cell)) && cells.join() !== headerLine,
-    );
+    .filter(({ cells }) => hasContent(cells) && cells.join() !== headerLine);
   if (rows.length > MAX_ROSTER_ROWS) {
     throw new InputError(
       `This file has ${rows.length} rows, and the limit is ${MAX_ROSTER_ROWS}. Split it into smaller files.`,
     );
   }
-  return rows.map(({ cells, rowNumber }) => ({ rowNumber, details: readAthlete(cells, columns) }));
+  return rows.map(({ cells, rowNumber }) => ({
+    rowNumber,
+    details: readAthlete(cells, columns),
+    hasExtraCells: hasContent(cells.slice(headerCells.length)),
+  }));
 }

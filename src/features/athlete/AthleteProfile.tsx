@@ -13,7 +13,7 @@ import { ScreenList } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { listAthleteRaces } from '@/database/recordRepository';
-import { CLASSIFICATION_NAMES } from '@/domain/pace/classification';
+import { describeClassification } from '@/domain/pace/classification';
 import type { AthleteRace, RecordResult } from '@/domain/results/records';
 import { formatFinalTime } from '@/domain/results/runnerResult';
 import type { Athlete } from '@/domain/roster/athlete';
@@ -22,6 +22,8 @@ import { formatDate } from '@/domain/time/formatDate';
 import { usePagedQuery } from '@/hooks/useDatabaseQuery';
 
 import { PersonalRecords } from './PersonalRecords';
+
+const LONG_NAME_LENGTH = 30;
 
 interface AthleteProfileProps {
   athlete: Athlete;
@@ -40,7 +42,11 @@ function ProfileHeader({ athlete, raceCount, records }: AthleteProfileProps): Re
       <Row gap="lg">
         <Avatar isLarge name={athlete.name} />
         <Column style={flexStyles.fill}>
-          <Text role="heading" variant="heading" size={32}>
+          <Text
+            role="heading"
+            variant="heading"
+            size={athlete.name.length > LONG_NAME_LENGTH ? 22 : 32}
+          >
             {athlete.name}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={3}>
@@ -64,7 +70,7 @@ export function AthleteProfile(props: AthleteProfileProps): ReactNode {
     const isRecord = records.some((record) => record.raceId === race.raceId);
     const details = [
       formatDate(race.startEpochMs, 'full'),
-      race.classification && CLASSIFICATION_NAMES[race.classification],
+      race.classification && describeClassification(race.classification),
     ];
     return (
       <CardRow
@@ -76,7 +82,8 @@ export function AthleteProfile(props: AthleteProfileProps): ReactNode {
             tone={isRecord ? 'record' : 'accent'}
           />
         }
-        trailing={
+        trailing={null}
+        value={
           <Text variant="metric" color={isRecord ? 'personalRecord' : 'textPrimary'}>
             {formatFinalTime(race.finishMs)}
           </Text>

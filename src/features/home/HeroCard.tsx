@@ -68,7 +68,7 @@ export function HeroCard(): ReactNode {
   const activeEventName = useRaceStore((state) => selectActiveRace(state)?.eventName);
   return (
     <Card isAccented style={styles.card}>
-      <TrackLanes width={120} />
+      <TrackLanes width={100} />
       {activeEventName === undefined ? (
         <NewRaceContent />
       ) : (

@@ -50,12 +50,12 @@ it('loads without an archived athlete', async () => {
 it('saves typed runners in order, with the settings', async () => {
   const { database } = await launchApp('/setup');
   await addTypedRunners('Wren', 'Ann');
-  await toggleSwitch('Voice calling');
+  await toggleSwitch('Coach mode');
 
   await pressButtons('Save as template', 'Save template');
 
   expect(await database.read(listTemplates)).toMatchObject([
-    { name: '1600 m', voiceOn: true, runners: [{ displayName: 'Wren' }, { displayName: 'Ann' }] },
+    { name: '1600 m', coachMode: true, runners: [{ displayName: 'Wren' }, { displayName: 'Ann' }] },
   ]);
 });
 

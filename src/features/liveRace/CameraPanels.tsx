@@ -35,11 +35,12 @@ function useZoom(): { name: string; value: number; selectNext(): void } {
 }
 
 function Viewfinder({ zoom }: { zoom: number }): ReactNode {
-  const { Preview } = useServices().camera;
+  const { camera, audioSession } = useServices();
+  useEffect(() => audioSession.restoreSilentSwitch, [audioSession]);
   const { startRecording, reportCameraError } = useRecordingStore((state) => state);
   return (
     <View style={flexStyles.decoration}>
-      <Preview zoom={zoom} onReady={startRecording} onError={reportCameraError} />
+      <camera.Preview zoom={zoom} onReady={startRecording} onError={reportCameraError} />
     </View>
   );
 }

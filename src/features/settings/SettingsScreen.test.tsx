@@ -9,7 +9,7 @@ import { pressButtons, selectOption, toggleSwitch } from '@test/support/user';
 it.each(['Coach mode', 'Voice calling'])(
   'makes %s the default of new races after a relaunch',
   async (name) => {
-    const device = await launchApp('/settings');
+    const device = await launchApp('/settings', { settings: { coachMode: false, voiceOn: false } });
     await toggleSwitch(name);
 
     await relaunchApp(device);

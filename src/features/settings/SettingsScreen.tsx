@@ -13,10 +13,10 @@ import { useRuntime, useSettings } from '@/hooks/useRuntime';
 import { showWriteError } from '@/hooks/useWrite';
 import { useServices } from '@/services/services';
 
-import appConfig from '../../../app.json';
 import { ChoiceRow } from './ChoiceRow';
 import { DataSection } from './DataSection';
 import { ThemePicker } from './ThemePicker';
+import appConfig from '../../../app.json';
 
 const SPEECH_SAMPLE = 'Maya, seventy-two point four';
 const SPEECH_RATE_OPTIONS = [

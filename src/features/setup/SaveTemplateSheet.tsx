@@ -44,7 +44,7 @@ export function SaveTemplateSheet({
 
   return (
     <NameSheet
-      title="Save these settings and runners"
+      title="Name this template"
       fieldLabel="Template name"
       initialName={template?.name ?? (setup.eventName || getDefaultEventName(setup))}
       action={

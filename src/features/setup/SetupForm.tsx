@@ -55,8 +55,8 @@ export function SetupForm({ initialSetup, initialTemplate, athletes }: SetupForm
         .getState()
         .openRace({ ...setup, eventName: setup.eventName || getDefaultEventName(setup) })
     ) {
-      // Nothing may cover START.
       Keyboard.dismiss();
+      // The action of an earlier toast must not reach the new race.
       hideToast();
       router.replace({ pathname: '/live', params: { templateId: template?.id } });
     }

@@ -51,12 +51,10 @@ describe('file storage', () => {
 describe('file picker', () => {
   function pickCacheFile() {
     const uri = createCacheFile('copy', 'name');
-    jest
-      .mocked(getDocumentAsync)
-      .mockResolvedValue({
-        canceled: false,
-        assets: [{ uri, name: 'roster.csv', lastModified: 0 }],
-      });
+    jest.mocked(getDocumentAsync).mockResolvedValue({
+      canceled: false,
+      assets: [{ uri, name: 'roster.csv', lastModified: 0 }],
+    });
     return deviceFilePicker.pickFile();
   }
 

@@ -9,8 +9,8 @@ import type { ColorName } from '@/themes/colors';
 import { useTheme } from '@/themes/ThemeContext';
 import { fitFontSize } from '@/themes/typography';
 
-import { TapButton } from '../touch/TapButton';
 import { isRunnerDone, type CardProps } from './cardContent';
+import { TapButton } from '../touch/TapButton';
 
 export const SPLIT_COLORS: Record<RunnerStatus, { fill: ColorName; text: ColorName }> = {
   waiting: { fill: 'accentFill', text: 'accentText' },
@@ -30,12 +30,18 @@ interface CardButtonProps {
   style: StyleProp<ViewStyle>;
 }
 
+interface SplitButtonProps extends CardButtonProps {
+  textWidth: number;
+  hitMargin: number;
+}
+
 export function SplitButton({
   card,
   textSize,
   textWidth,
+  hitMargin,
   style,
-}: CardButtonProps & { textWidth: number }): ReactNode {
+}: SplitButtonProps): ReactNode {
   const { runner, actions } = card;
   const { fill, text: color } = SPLIT_COLORS[runner.status];
   const text = getSplitText(runner);
@@ -44,6 +50,7 @@ export function SplitButton({
       label={`Split ${runner.displayName}`}
       isEnabled={runner.status === 'running'}
       style={[{ backgroundColor: useTheme().colors[fill] }, style]}
+      hitMargin={hitMargin}
       onPress={actions.recordSplit}
     >
       <Text variant="button" size={fitFontSize(text, textWidth, textSize)} color={color}>

@@ -11,9 +11,9 @@ import Animated, {
 import { flexStyles } from '@/components/ui/Flex';
 import { createThemedStyles } from '@/themes/ThemeContext';
 
+import type { CardProps } from './cardContent';
 import { HOLD_MS, type CardTarget } from '../touch/tapTracker';
 import { TargetView } from '../touch/TouchArea';
-import type { CardProps } from './cardContent';
 
 // Both animations report state, so they also run with Reduce Motion.
 const HIGHLIGHT_TIMING = {

@@ -10,15 +10,19 @@ import { MIN_TARGET_SIZE, RADIUS } from '@/themes/metrics';
 import { useTheme } from '@/themes/ThemeContext';
 import { fitFontSize } from '@/themes/typography';
 
-import { TapButton } from '../touch/TapButton';
+import { UNDO_ACTION } from './CardBody';
 import { FinishButton, getSplitText, SPLIT_COLORS } from './CardButtons';
 import { describeCard, isRunnerDone, type CardProps } from './cardContent';
 import { CardFrame } from './CardFrame';
-import { RunnerClock, ShortProjection, StatusLabel, UNDO_ACTION } from './CardParts';
+import { RunnerClock } from './RunnerClock';
+import { ShortProjection } from './ShortProjection';
+import { StatusLabel } from './StatusLabel';
+import { TapButton } from '../touch/TapButton';
 
 /** The card size for which the sizes below are written. */
 const DESIGN_SIZE = { width: 184, height: 108 };
 const MIN_HEIGHT_FOR_STATUS_LINE = 124;
+const MIN_WIDTH_FOR_INLINE_ICON = 210;
 
 interface CoachCardProps extends CardProps {
   shortName: string;
@@ -35,7 +39,7 @@ function Figures({
   shortName: string;
   scale: number;
 }): ReactNode {
-  const { runner, content, height } = card;
+  const { runner, content, width, height } = card;
   const hasStatusLine = height >= MIN_HEIGHT_FOR_STATUS_LINE * scale;
   const splitSize = fitFontSize(content.lastSplit + content.lapCount, 146 * scale, 30 * scale);
   return (
@@ -64,10 +68,14 @@ function Figures({
           size={
             hasStatusLine
               ? 17 * scale
-              : fitFontSize(content.projection ?? '', 56 * scale, 15 * scale)
+              : fitFontSize(content.projection ?? '', 52 * scale, 15 * scale)
           }
         />
-        <StatusLabel status={content.status} size={(hasStatusLine ? 11.5 : 10.5) * scale} />
+        <StatusLabel
+          status={content.status}
+          size={(hasStatusLine ? 11.5 : 10.5) * scale}
+          hasIcon={hasStatusLine || width >= MIN_WIDTH_FOR_INLINE_ICON * scale}
+        />
       </View>
     </Column>
   );
@@ -121,7 +129,12 @@ export function CoachCard({ shortName, finishEdge, ...card }: CoachCardProps): R
           <Text variant="button" size={stripTextSize} color={stripColors.text}>
             {getSplitText(runner)}
           </Text>
-          <RunnerClock runner={runner} size={stripTextSize} color={stripColors.text} />
+          <RunnerClock
+            runner={runner}
+            size={stripTextSize}
+            maxWidth={width * 0.4}
+            color={stripColors.text}
+          />
         </TapButton>
       </View>
       <FinishButton

@@ -8,10 +8,13 @@ import { clampValue } from '@/domain/collections';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/themes/metrics';
 import { fitFontSize } from '@/themes/typography';
 
+import { CardBody } from './CardBody';
 import { FinishButton, SplitButton } from './CardButtons';
 import type { CardProps } from './cardContent';
 import { CardFrame } from './CardFrame';
-import { CardBody, RunnerClock, ShortProjection, StatusLabel } from './CardParts';
+import { RunnerClock } from './RunnerClock';
+import { ShortProjection } from './ShortProjection';
+import { StatusLabel } from './StatusLabel';
 
 /** The card size for which the sizes below are written. */
 const DESIGN_SIZE = { width: 374, height: 50 };
@@ -95,6 +98,7 @@ export function CompactCard({ shortName, ...card }: CardProps & { shortName: str
         card={card}
         textSize={22 * scale}
         textWidth={width * 0.19}
+        hitMargin={inset}
         style={{
           width: width * (hasThreeLines ? 0.27 : 0.21),
           marginVertical: inset,
@@ -106,7 +110,7 @@ export function CompactCard({ shortName, ...card }: CardProps & { shortName: str
 }
 
 const styles = StyleSheet.create({
-  frame: { flexDirection: 'row', gap: 5 },
+  frame: { flexDirection: 'row', gap: 6 },
   body: { justifyContent: 'center', paddingLeft: SPACING.sm },
   tallBody: {
     justifyContent: 'space-evenly',

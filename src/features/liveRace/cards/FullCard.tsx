@@ -9,18 +9,21 @@ import { clampValue } from '@/domain/collections';
 import { RADIUS, SPACING } from '@/themes/metrics';
 import { fitFontSize } from '@/themes/typography';
 
+import { CardBody } from './CardBody';
 import { FinishButton, SplitButton } from './CardButtons';
 import type { CardProps } from './cardContent';
 import { CardFrame } from './CardFrame';
-import { CardBody, GoalDifference, RunnerClock, StatusLabel } from './CardParts';
 import { EarlierSplits } from './EarlierSplits';
 import { LapProgress } from './LapProgress';
+import { RunnerClock } from './RunnerClock';
+import { GoalDifference } from './ShortProjection';
 import { SplitTable } from './SplitTable';
+import { StatusLabel } from './StatusLabel';
 
 const MIN_HEIGHT_FOR_SPLITS = 200;
 const MIN_HEIGHT_FOR_TABLE = 440;
-/** The height of everything on the card besides the table and the buttons. */
-const SUMMARY_HEIGHT = 220;
+/** The height of everything on the card besides the metrics' numerals, the table and the buttons. */
+const FIXED_CONTENT_HEIGHT = 150;
 
 function Metrics({ content, width, height }: CardProps): ReactNode {
   const metrics = [
@@ -58,6 +61,7 @@ export function FullCard(card: CardProps): ReactNode {
   const hasSplits = height >= MIN_HEIGHT_FOR_SPLITS;
   const hasTable = height >= MIN_HEIGHT_FOR_TABLE;
   const buttonHeight = clampValue(height * 0.42 - 34, 48, 200);
+  const nameSize = clampValue(Math.min(width / 22, height / 12), 18, 32);
   const buttonTextSize = clampValue(buttonHeight / 3, 24, 44);
 
   return (
@@ -69,15 +73,15 @@ export function FullCard(card: CardProps): ReactNode {
       <CardBody card={card} style={styles.body}>
         <Column gap={hasSplits ? 'sm' : 'xs'}>
           <Row gap="sm">
-            <LaneBadge lane={runner.lane} />
-            <Text variant="rowTitle" size={18} numberOfLines={1} style={flexStyles.fill}>
+            <LaneBadge lane={runner.lane} size={nameSize + 6} />
+            <Text variant="rowTitle" size={nameSize} numberOfLines={1} style={flexStyles.fill}>
               {runner.displayName}
             </Text>
             {!hasSplits && content.goalDifferenceMs !== null && (
               <GoalDifference differenceMs={content.goalDifferenceMs} size={18} />
             )}
-            <StatusLabel status={content.status} size={12} />
-            <RunnerClock runner={runner} size={22} color="textSecondary" />
+            <StatusLabel status={content.status} size={nameSize * 0.66} />
+            <RunnerClock runner={runner} size={nameSize + 4} color="textSecondary" />
           </Row>
           {course.totalLaps !== null && (
             <LapProgress runner={runner} totalLaps={course.totalLaps} />
@@ -88,7 +92,7 @@ export function FullCard(card: CardProps): ReactNode {
           <SplitTable
             course={course}
             runner={runner}
-            maxHeight={height - buttonHeight - SUMMARY_HEIGHT}
+            maxHeight={height - buttonHeight - FIXED_CONTENT_HEIGHT - width / 6}
           />
         )}
         {hasSplits && (
@@ -104,6 +108,7 @@ export function FullCard(card: CardProps): ReactNode {
           card={card}
           textSize={buttonTextSize}
           textWidth={width / 2}
+          hitMargin={SPACING.sm}
           style={styles.splitButton}
         />
       </Row>

@@ -12,7 +12,8 @@ import { createThemedStyles } from '@/themes/ThemeContext';
 
 import { NO_VALUE } from './cardContent';
 
-const ROW_HEIGHT = 36;
+const MIN_ROW_HEIGHT = 33;
+const MAX_ROW_HEIGHT = 64;
 
 interface SplitTableProps {
   course: Course;
@@ -23,20 +24,22 @@ interface SplitTableProps {
 /** The latest splits with their elapsed times, followed by empty rows for the laps to come. */
 export function SplitTable({ course, runner, maxHeight }: SplitTableProps): ReactNode {
   const styles = useStyles();
-  const rowCount = Math.min(Math.floor(maxHeight / ROW_HEIGHT), getSplitLimit(course));
+  const rowCount = Math.min(Math.floor(maxHeight / MIN_ROW_HEIGHT), getSplitLimit(course));
+  const height = Math.min(maxHeight / rowCount, MAX_ROW_HEIGHT);
+  const timeSize = Math.max(22, height / 2);
   const firstIndex = Math.max(0, runner.splits.length - rowCount);
   return (
     <View>
       {createRange(rowCount).map((rowIndex) => {
         const split = runner.splits[firstIndex + rowIndex];
         return (
-          <Row key={rowIndex} style={styles.row}>
-            <Text variant="strong" size={13} color="textMuted" style={flexStyles.fill}>
+          <Row key={rowIndex} style={[styles.row, { height }]}>
+            <Text variant="strong" size={timeSize * 0.6} color="textMuted" style={flexStyles.fill}>
               {getSplitLabel(course, runner, firstIndex + rowIndex + 1)}
             </Text>
             <Text
               variant="metric"
-              size={22}
+              size={timeSize}
               color={split ? 'textPrimary' : 'textMuted'}
               align="center"
               style={flexStyles.fill}
@@ -45,7 +48,7 @@ export function SplitTable({ course, runner, maxHeight }: SplitTableProps): Reac
             </Text>
             <Text
               variant="metric"
-              size={22}
+              size={timeSize}
               color="textMuted"
               align="right"
               style={flexStyles.fill}
@@ -60,5 +63,5 @@ export function SplitTable({ course, runner, maxHeight }: SplitTableProps): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { height: ROW_HEIGHT, borderTopWidth: 1, borderTopColor: colors.divider },
+  row: { borderTopWidth: 1, borderTopColor: colors.divider },
 }));

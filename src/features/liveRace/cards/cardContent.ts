@@ -1,3 +1,4 @@
+import { CLASSIFICATION_TONES } from '@/components/raceAppearance';
 import type { IconName } from '@/components/ui/Icon';
 import type { Course } from '@/domain/course/course';
 import { CLASSIFICATION_NAMES } from '@/domain/pace/classification';
@@ -11,7 +12,6 @@ import {
 import type { PaceChange } from '@/domain/pace/segments';
 import type { Runner } from '@/domain/race/types';
 import { formatTime } from '@/domain/time/formatTime';
-import { CLASSIFICATION_TONES } from '@/components/raceAppearance';
 import type { Tone } from '@/themes/colors';
 
 import type { RunnerActions } from '../useRunnerActions';

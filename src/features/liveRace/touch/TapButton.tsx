@@ -26,6 +26,7 @@ interface TapButtonProps {
   /** Omitted when a parent offers the same action to screen readers. */
   label?: string;
   testID?: string;
+  hitMargin?: number;
   isEnabled: boolean;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -36,6 +37,7 @@ interface TapButtonProps {
 export function TapButton({
   label,
   testID,
+  hitMargin,
   isEnabled,
   style,
   children,
@@ -54,6 +56,7 @@ export function TapButton({
   return (
     <TargetView
       testID={testID}
+      hitMargin={hitMargin}
       target={isEnabled ? target : null}
       style={[styles.button, flexStyles.center, style]}
       {...(label && getActivationProps(label, isEnabled, () => onPress(clock.getMonotonicMs())))}

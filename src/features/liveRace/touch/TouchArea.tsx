@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 
+import { expandRectangle } from '@/domain/geometry';
 import { useServices } from '@/services/services';
 
 import { createTapTracker, type TouchTarget } from './tapTracker';
@@ -41,9 +42,11 @@ export function TouchArea({
 interface TargetViewProps extends ViewProps {
   /** Null disables the view. Keep it mounted: Android drops all fingers when a touched view goes. */
   target: TouchTarget | null;
+  /** How far outside the view a touch still counts. */
+  hitMargin?: number;
 }
 
-export function TargetView({ target, ...props }: TargetViewProps): ReactNode {
+export function TargetView({ target, hitMargin = 0, ...props }: TargetViewProps): ReactNode {
   const { measureView } = useServices().touchSurface;
   const registry = use(RegistryContext);
   if (registry === null) throw new Error('TargetView must be rendered inside a TouchArea');
@@ -53,8 +56,11 @@ export function TargetView({ target, ...props }: TargetViewProps): ReactNode {
   useEffect(() => {
     const view = viewRef.current;
     if (view === null) return;
-    return registry.addSource({ measure: () => measureView(view), getTarget: () => getTarget() });
-  }, [registry, measureView]);
+    return registry.addSource({
+      measure: async () => expandRectangle(await measureView(view), hitMargin),
+      getTarget: () => getTarget(),
+    });
+  }, [registry, measureView, hitMargin]);
 
   return <View ref={viewRef} collapsable={false} onLayout={registry.measureSources} {...props} />;
 }

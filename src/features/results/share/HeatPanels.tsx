@@ -17,7 +17,7 @@ import { ResultLine } from './ResultLine';
 const PANEL_PADDING = 20;
 const CONTENT_WIDTH = CARD_BODY_SIZE.width - 2 * (PANEL_PADDING + 1);
 const MIN_COLUMN_COUNT = 3;
-const MAX_ROOMY_COLUMN_COUNT = 5;
+const PREFERRED_COLUMN_COUNT = 5;
 const MAX_RUNNERS_FOR_TWO_ROWS = 3;
 
 /** The body of a card for two to five runners: a panel for each. */
@@ -33,7 +33,7 @@ export function HeatPanels({
   const allGroups = results.flatMap(({ groups }) => groups);
   const groupCount = Math.max(MIN_COLUMN_COUNT, ...results.map(({ groups }) => groups.length));
   const rowCount =
-    groupCount > MAX_ROOMY_COLUMN_COUNT && results.length <= MAX_RUNNERS_FOR_TWO_ROWS ? 2 : 1;
+    groupCount > PREFERRED_COLUMN_COUNT && results.length <= MAX_RUNNERS_FOR_TWO_ROWS ? 2 : 1;
   const cellWidth = Math.floor(CONTENT_WIDTH / Math.ceil(groupCount / rowCount));
 
   // The result line and each row of splits get an equal share of a panel's height.

@@ -11,15 +11,18 @@ const DEVICES = {
 };
 const ANIMATION_SETTLE_MS = 450;
 
-interface SceneContext {
+interface ScenarioContext {
   page: Page;
   /** Selects the theme. Pass it to `openPreview`. */
   settings: Partial<Settings>;
   saveScreenshot(name: string): Promise<void>;
 }
 
-/** Runs `playScene` on each device in each theme, into `screenshots/<device>-<theme>/`. */
-export function defineScene(title: string, playScene: (context: SceneContext) => Promise<void>) {
+/** Runs `runScenario` on each device in each theme, into `screenshots/<device>-<theme>/`. */
+export function defineScenario(
+  title: string,
+  runScenario: (context: ScenarioContext) => Promise<void>,
+) {
   for (const [deviceName, { viewport, insets }] of Object.entries(DEVICES)) {
     for (const themeName of ['dark', 'daylight'] as const) {
       const variant = `${deviceName}-${themeName}`;
@@ -36,7 +39,7 @@ export function defineScene(title: string, playScene: (context: SceneContext) =>
             style: '* { outline: none }',
           });
         }
-        await playScene({ page, settings: { themeName }, saveScreenshot });
+        await runScenario({ page, settings: { themeName }, saveScreenshot });
       });
     }
   }

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+
+import { GOAL_TONES } from '@/components/raceAppearance';
+import { Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
+import { getGoalStatus, type GoalStatus } from '@/domain/pace/projection';
+import { formatDifference } from '@/domain/time/formatTime';
+import { TONES } from '@/themes/colors';
+
+import type { CardContent } from './cardContent';
+
+const GOAL_SIGNS: Record<GoalStatus, string> = { ahead: '−', level: '±', behind: '+' };
+
+export function GoalDifference({
+  differenceMs,
+  size,
+}: {
+  differenceMs: number;
+  size: number;
+}): ReactNode {
+  const status = getGoalStatus(differenceMs);
+  return (
+    <Text variant="metric" size={size} color={TONES[GOAL_TONES[status]].text}>
+      {GOAL_SIGNS[status] + formatDifference(differenceMs).replace(' s', '')}
+    </Text>
+  );
+}
+
+/** Shows "Proj 10:18.44", or with a goal "10:18.44 −3.3", where minus is ahead of goal pace. */
+export function ShortProjection({
+  content,
+  size,
+}: {
+  content: CardContent;
+  size: number;
+}): ReactNode {
+  const { projection, goalDifferenceMs } = content;
+  return (
+    <Row align="baseline" style={{ gap: size / 4 }}>
+      {projection !== null && goalDifferenceMs === null && (
+        <Text variant="caption" size={Math.round(size * 0.68)} color="textMuted">
+          Proj
+        </Text>
+      )}
+      {projection !== null && (
+        <Text variant="metric" size={size} color="textSecondary">
+          {projection}
+        </Text>
+      )}
+      {goalDifferenceMs !== null && <GoalDifference differenceMs={goalDifferenceMs} size={size} />}
+    </Row>
+  );
+}
