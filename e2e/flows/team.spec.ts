@@ -1,6 +1,15 @@
 import { readFileSync } from 'node:fs';
 
-import { expect, getButton, openTab, pickFile, pressButtons, test } from '../support/preview';
+import {
+  expect,
+  fillField,
+  getButton,
+  openTab,
+  pickFile,
+  pressButtons,
+  selectOption,
+  test,
+} from '../support/preview';
 import { swipeLeft } from '../support/touch';
 
 test('goes from an Excel roster to a template that starts in two taps', async ({ page }) => {
@@ -22,6 +31,31 @@ test('goes from an Excel roster to a template that starts in two taps', async ({
   await pressButtons(page, '1600 m', 'Start');
 
   await expect(getButton(page, 'Split Zoë O’Neil')).toBeVisible();
+});
+
+test('lists an athlete’s races down to the oldest', async ({ page }) => {
+  await page.goto('/athlete/athlete-maya-okafor?seed=season');
+
+  await getButton(page, 'Lakeside 5K').scrollIntoViewIfNeeded();
+
+  await expect(getButton(page, 'Lakeside 5K')).toBeInViewport();
+});
+
+test('takes a coach through a meet of five events', async ({ page }) => {
+  await page.goto('/?seed=season');
+  await pressButtons(page, 'Indoor 3000');
+
+  for (const eventName of ['3000 m', '400 m', 'Mile', '800 m', '1000 m']) {
+    await selectOption(page, eventName);
+    await fillField(page, 'Event name', `League ${eventName}`);
+    await pressButtons(page, 'Start', 'Start clock');
+    await expect(page.getByRole('timer')).toHaveText(/^0:(0[1-9]|[1-5])/);
+    await pressButtons(page, 'Finish Maya Okafor', 'Stop', 'Stop race', 'Race again');
+  }
+  await pressButtons(page, 'Back');
+  await openTab(page, 'History');
+
+  await expect(getButton(page, /^League/)).toHaveCount(5);
 });
 
 test('archives a race with a swipe', async ({ page }) => {

@@ -44,7 +44,7 @@ export function StackHeader({ title, children }: HeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tabHeader: { paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
+  tabHeader: { paddingTop: SPACING.md, paddingBottom: SPACING.xs, paddingHorizontal: SPACING.lg },
   stackHeader: { minHeight: 48, paddingHorizontal: SPACING.xs },
   stackActions: { paddingRight: SPACING.sm },
 });

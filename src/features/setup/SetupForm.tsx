@@ -23,12 +23,21 @@ import { useSetupForm } from './useSetupForm';
 interface SetupFormProps {
   initialSetup: RaceSetup | null;
   initialTemplate: Template | null;
+  /** True when `initialSetup` is stored nowhere, so that Back would lose it. */
+  isInitiallyUnsaved: boolean;
   athletes: Athlete[];
 }
 
-export function SetupForm({ initialSetup, initialTemplate, athletes }: SetupFormProps): ReactNode {
+export function SetupForm({
+  initialSetup,
+  initialTemplate,
+  isInitiallyUnsaved,
+  athletes,
+}: SetupFormProps): ReactNode {
   const { raceStore } = useRuntime();
-  const [status, setStatus] = useState<'clean' | 'edited' | 'refused'>('clean');
+  const [status, setStatus] = useState<'clean' | 'edited' | 'refused'>(
+    isInitiallyUnsaved ? 'edited' : 'clean',
+  );
   const [template, setTemplate] = useState(initialTemplate);
   const [setupToSave, setSetupToSave] = useState<RaceSetup | null>(null);
   const form = useSetupForm(initialSetup, athletes, () => setStatus('edited'));

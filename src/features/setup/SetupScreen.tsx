@@ -35,6 +35,7 @@ export function SetupScreen(): ReactNode {
         {({ athletes, race, template }) => (
           <SetupForm
             initialSetup={discardedSetup ?? race ?? template}
+            isInitiallyUnsaved={discardedSetup !== null}
             athletes={athletes}
             initialTemplate={template}
           />

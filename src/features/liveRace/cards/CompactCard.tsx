@@ -18,7 +18,7 @@ import { StatusLabel } from './StatusLabel';
 
 /** The card size for which the sizes below are written. */
 const DESIGN_SIZE = { width: 374, height: 50 };
-const MIN_HEIGHT_FOR_THREE_LINES = 88;
+const MIN_HEIGHT_FOR_THREE_LINES = 98;
 const MAX_FULL_NAME_LENGTH = 13;
 
 /** The standard card for a large heat: figures on the left, buttons on the right. */
@@ -81,7 +81,11 @@ export function CompactCard({ shortName, ...card }: CardProps & { shortName: str
                   : fitFontSize(content.projection ?? '', 58 * scale, 15 * scale)
               }
             />
-            <StatusLabel status={content.status} size={(hasThreeLines ? 12 : 11) * scale} />
+            <StatusLabel
+              status={content.status}
+              size={(hasThreeLines ? 12 : 11) * scale}
+              hasIcon={hasThreeLines || width >= DESIGN_SIZE.width}
+            />
           </Row>
         </Row>
       </CardBody>

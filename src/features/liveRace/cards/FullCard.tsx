@@ -21,7 +21,7 @@ import { SplitTable } from './SplitTable';
 import { StatusLabel } from './StatusLabel';
 
 const MIN_HEIGHT_FOR_SPLITS = 200;
-const MIN_HEIGHT_FOR_TABLE = 440;
+const MIN_TABLE_HEIGHT = 100;
 /** The height of everything on the card besides the metrics' numerals, the table and the buttons. */
 const FIXED_CONTENT_HEIGHT = 150;
 
@@ -59,8 +59,9 @@ function Metrics({ content, width, height }: CardProps): ReactNode {
 export function FullCard(card: CardProps): ReactNode {
   const { course, runner, content, width, height } = card;
   const hasSplits = height >= MIN_HEIGHT_FOR_SPLITS;
-  const hasTable = height >= MIN_HEIGHT_FOR_TABLE;
   const buttonHeight = clampValue(height * 0.42 - 34, 48, 200);
+  const tableHeight = height - buttonHeight - FIXED_CONTENT_HEIGHT - width / 6;
+  const hasTable = tableHeight >= MIN_TABLE_HEIGHT;
   const nameSize = clampValue(Math.min(width / 22, height / 12), 18, 32);
   const buttonTextSize = clampValue(buttonHeight / 3, 24, 44);
 
@@ -88,13 +89,7 @@ export function FullCard(card: CardProps): ReactNode {
           )}
         </Column>
         <Metrics {...card} />
-        {hasTable && (
-          <SplitTable
-            course={course}
-            runner={runner}
-            maxHeight={height - buttonHeight - FIXED_CONTENT_HEIGHT - width / 6}
-          />
-        )}
+        {hasTable && <SplitTable course={course} runner={runner} maxHeight={tableHeight} />}
         {hasSplits && (
           <Row gap="sm" justify="flex-end" style={styles.detailRow}>
             {!hasTable && <EarlierSplits runner={runner} />}
