@@ -1,4 +1,4 @@
-import { router, Stack, usePathname } from 'expo-router';
+import { DarkTheme, DefaultTheme, router, Stack, ThemeProvider, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 
@@ -28,8 +28,9 @@ export function RootLayout(): ReactNode {
   useReturnToActiveRace();
   useStoreToasts();
 
+  // The navigator's own background shows during a transition.
   return (
-    <>
+    <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
@@ -39,6 +40,6 @@ export function RootLayout(): ReactNode {
         <Stack.Screen name="live" options={{ gestureEnabled: false, animation: 'none' }} />
       </Stack>
       <RaceAwareToastHost />
-    </>
+    </ThemeProvider>
   );
 }

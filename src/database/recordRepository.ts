@@ -1,4 +1,9 @@
-import type { AthleteRace, RecordEvent, RecordResult } from '@/domain/results/records';
+import type {
+  AthleteRace,
+  RecordEvent,
+  RecordProgression,
+  RecordResult,
+} from '@/domain/results/records';
 
 import type { Page } from './historyRepository';
 import type { SqlConnection } from './sql';
@@ -11,6 +16,7 @@ const ATHLETE_RACES = `
   FROM race_runners CROSS JOIN races INDEXED BY races_by_id ON races.id = raceId
   WHERE athleteId = ? AND archived = 0 AND endEpochMs IS NOT NULL`;
 const NEWEST_FIRST = 'startEpochMs DESC, raceId DESC';
+const MAX_PROGRESSION_LENGTH = 30;
 const EVENT_RESULTS = `${ATHLETE_RACES} AND mode = ? AND recordDistanceM = ?`;
 
 export async function countAthleteRaces(
@@ -55,7 +61,7 @@ export function listPersonalRecords(
 }
 
 /** Returns the athlete's latest `limit` results in `event`, oldest first. */
-export async function listEventResults(
+async function listEventResults(
   connection: SqlConnection,
   athleteId: string,
   event: RecordEvent,
@@ -67,6 +73,21 @@ export async function listEventResults(
     [athleteId, event.mode, event.distanceM, limit],
   );
   return results.reverse();
+}
+
+/** Returns each of the athlete's records with its latest results. */
+export async function listRecordProgressions(
+  connection: SqlConnection,
+  athleteId: string,
+): Promise<RecordProgression[]> {
+  const progressions: RecordProgression[] = [];
+  for (const record of await listPersonalRecords(connection, athleteId)) {
+    progressions.push({
+      ...record,
+      results: await listEventResults(connection, athleteId, record, MAX_PROGRESSION_LENGTH),
+    });
+  }
+  return progressions;
 }
 
 /** Returns the athlete's best time in `event` among races that began before `beforeEpochMs`. */

@@ -32,7 +32,7 @@ export function sortByName<Item extends { name: string }>(items: Item[]): Item[]
 }
 
 /** Counts code points, so that a surrogate pair is one character. */
-export function countCharacters(text: string): number {
+function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 

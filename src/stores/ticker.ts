@@ -7,7 +7,7 @@ export interface Ticker {
 }
 
 /** About 30 updates a second. It is no multiple of 10, so that the last digit does not repeat. */
-export const TICK_INTERVAL_MS = 33;
+const TICK_INTERVAL_MS = 33;
 
 export function createTicker(readValue: () => number): Ticker {
   const listeners = new Set<() => void>();

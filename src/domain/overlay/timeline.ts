@@ -15,10 +15,10 @@ const PLATE_HEIGHT = 92;
 const MAX_PLATE_WIDTH = 600;
 const SPLIT_SIZE = { width: 204, height: 44 };
 const SPLIT_GAP = 8;
-export const VISIBLE_SPLIT_COUNT = 4;
+const VISIBLE_SPLIT_COUNT = 4;
 
 /** Returns the race time at which the runner's clock stops. */
-export function getClockStopMs(runner: Runner): number {
+function getClockStopMs(runner: Runner): number {
   const dnfMs = runner.dnfMs === null ? 0 : runner.dnfMs + runner.shiftMs;
   return runner.finishMs ?? Math.max(dnfMs, getLastElapsedMs(runner));
 }

@@ -5,7 +5,7 @@ import type { Race, Runner } from './types';
 import { getSplitLimit } from '../course/course';
 import { roundToHundredths } from '../time/formatTime';
 
-export const DOUBLE_TAP_MS = 300;
+const DOUBLE_TAP_MS = 300;
 
 export interface Tap {
   kind: 'split' | 'finish' | 'dnf';

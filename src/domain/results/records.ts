@@ -15,6 +15,11 @@ export interface RecordResult extends RecordEvent {
   finishMs: number;
 }
 
+/** A personal record, with the latest results of its event, oldest first. */
+export interface RecordProgression extends RecordResult {
+  results: RecordResult[];
+}
+
 /** One row of an athlete's race list. */
 export interface AthleteRace {
   raceId: string;

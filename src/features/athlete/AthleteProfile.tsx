@@ -14,7 +14,7 @@ import { SectionLabel } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { listAthleteRaces } from '@/database/recordRepository';
 import { describeClassification } from '@/domain/pace/classification';
-import type { AthleteRace, RecordResult } from '@/domain/results/records';
+import type { AthleteRace, RecordProgression } from '@/domain/results/records';
 import { formatFinalTime } from '@/domain/results/runnerResult';
 import type { Athlete } from '@/domain/roster/athlete';
 import { formatCount } from '@/domain/text';
@@ -28,7 +28,7 @@ const LONG_NAME_LENGTH = 30;
 interface AthleteProfileProps {
   athlete: Athlete;
   raceCount: number;
-  records: RecordResult[];
+  records: RecordProgression[];
 }
 
 function ProfileHeader({ athlete, raceCount, records }: AthleteProfileProps): ReactNode {
@@ -54,7 +54,7 @@ function ProfileHeader({ athlete, raceCount, records }: AthleteProfileProps): Re
           </Text>
         </Column>
       </Row>
-      {records.length > 0 && <PersonalRecords athleteId={athlete.id} records={records} />}
+      {records.length > 0 && <PersonalRecords records={records} />}
       {raceCount > 0 && <SectionLabel title="Races" />}
     </Column>
   );

@@ -10,7 +10,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useItemActions } from '@/components/useItemActions';
 import { getAthlete, saveAthletes } from '@/database/athleteRepository';
-import { countAthleteRaces, listPersonalRecords } from '@/database/recordRepository';
+import { countAthleteRaces, listRecordProgressions } from '@/database/recordRepository';
 import type { Athlete } from '@/domain/roster/athlete';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useWrite } from '@/hooks/useWrite';
@@ -56,7 +56,7 @@ export function AthleteScreen(): ReactNode {
   const query = useDatabaseQuery(['athlete', athleteId], async (connection) => ({
     athlete: await getAthlete(connection, athleteId),
     raceCount: await countAthleteRaces(connection, athleteId),
-    records: await listPersonalRecords(connection, athleteId),
+    records: await listRecordProgressions(connection, athleteId),
   }));
 
   return (

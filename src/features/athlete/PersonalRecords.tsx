@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getItem } from '@/domain/collections';
 import { getDistanceName, SHORT_MODE_NAMES } from '@/domain/course/describeCourse';
-import type { RecordEvent, RecordResult } from '@/domain/results/records';
+import type { RecordEvent, RecordProgression, RecordResult } from '@/domain/results/records';
 import { formatTime } from '@/domain/time/formatTime';
 import { SPACING } from '@/themes/metrics';
 
@@ -51,12 +51,10 @@ function RecordTile({ record, isSelected, onPress }: RecordTileProps): ReactNode
 }
 
 /** The athlete's records, and the progression of the selected one. `records` is not empty. */
-export function PersonalRecords({
-  athleteId,
+export const PersonalRecords = memo(function PersonalRecords({
   records,
 }: {
-  athleteId: string;
-  records: RecordResult[];
+  records: RecordProgression[];
 }): ReactNode {
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const selected =
@@ -79,13 +77,10 @@ export function PersonalRecords({
           />
         ))}
       </ScrollView>
-      <ProgressionCard
-        athleteId={athleteId}
-        event={{ mode: selected.mode, distanceM: selected.distanceM }}
-      />
+      <ProgressionCard record={selected} />
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The vertical padding leaves room for the selected tile's glow.

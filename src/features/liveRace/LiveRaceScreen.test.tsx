@@ -123,6 +123,14 @@ describe('Back', () => {
     expect(getButton('Remove Elena Ruiz')).toBeOnTheScreen();
   });
 
+  it('asks before a second Back loses those runners', async () => {
+    await launchApp('/', { races: [buildReadyRace()] });
+
+    await pressButtons('Back', 'Back');
+
+    expect(screen.getByText('Discard this setup?')).toBeOnTheScreen();
+  });
+
   it('leaves no race behind from Ready', async () => {
     const device = await launchApp('/', { races: [buildReadyRace()] });
 

@@ -96,6 +96,14 @@ it('records one clip at a time', async () => {
   expect(getButton('Record video')).toBeDisabled();
 });
 
+it('restores the silent switch when the camera closes', async () => {
+  const device = await launchRecording();
+
+  await pressButtons('End clip');
+
+  expect(device.audioSession.restoreSilentSwitch).toHaveBeenCalled();
+});
+
 it('zooms', async () => {
   const device = await launchRecording();
 
