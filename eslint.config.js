@@ -1,6 +1,6 @@
-const { defineConfig, globalIgnores } = require('eslint/config');
 const { readdirSync } = require('node:fs');
 
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 

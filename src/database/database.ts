@@ -13,7 +13,7 @@ export interface Database {
   write(task: Task<unknown>): Promise<void>;
 }
 
-/** Keeps the search index of even 20,000 races in memory from one keystroke to the next. */
+/** Keeps even 20,000 race rows in memory from one keystroke of a search to the next. */
 const MAX_CACHE_KIB = 16_384;
 
 /** Migrates the database behind `connection`. Rejects without changing a corrupt or newer one. */

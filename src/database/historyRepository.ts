@@ -19,8 +19,7 @@ export interface Page {
 export const ALL_RACES: RaceFilter = { archived: false, mode: null, searchText: '' };
 export const ARCHIVED_RACES: RaceFilter = { ...ALL_RACES, archived: true };
 
-// `instr` has no wildcards, so `%` and `_` in a search are plain text. The index `races_by_start`
-// covers this condition, so a search reads no race that it does not return.
+// `instr` has no wildcards, so `%` and `_` in a search are plain text.
 const FILTER_CONDITION = `
   archived = ? AND endEpochMs IS NOT NULL AND mode = coalesce(?, mode) AND instr(searchKey, ?) > 0`;
 const NEWEST_FIRST = 'startEpochMs DESC, id DESC';

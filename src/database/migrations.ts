@@ -51,7 +51,7 @@ export const MIGRATIONS = [
     createdAt TEXT NOT NULL,
     searchKey TEXT NOT NULL
   );
-  CREATE INDEX races_by_start ON races (archived, startEpochMs, id, endEpochMs, mode, searchKey);
+  CREATE INDEX races_by_start ON races (archived, startEpochMs, id);
   CREATE INDEX races_by_id ON races (id, archived, endEpochMs, mode, startEpochMs);
   CREATE INDEX races_active ON races (createdAt) WHERE endEpochMs IS NULL;
 
