@@ -45,6 +45,7 @@ for (const layout of ['standard', 'coach']) {
       for (const viewport of VIEWPORTS) {
         await page.setViewportSize(viewport);
         await page.waitForTimeout(200);
+        await expect(page.getByTestId(`card-${runnerCount}`)).toBeInViewport({ ratio: 0.99 });
         await expect.poll(() => listOverflowingTexts(page), JSON.stringify(viewport)).toEqual([]);
       }
     });

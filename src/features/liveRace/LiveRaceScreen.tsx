@@ -1,9 +1,11 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { Redirect } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RunnerChoiceSheet } from '@/components/RunnerChoiceSheet';
+import { flexStyles } from '@/components/ui/Flex';
 import { MaxFontScaleContext } from '@/components/ui/Text';
 import { getItem } from '@/domain/collections';
 import type { Race, Runner } from '@/domain/race/types';
@@ -23,7 +25,8 @@ import { useRaceEnd } from './useRaceEnd';
 
 function LiveRace({ race }: { race: Race }): ReactNode {
   const styles = useStyles();
-  const frame = useSafeAreaFrame();
+  // The safe area's frame lets the first render draw the cards before any layout event.
+  const [frame, setFrame] = useState(useSafeAreaFrame());
   const insets = useSafeAreaInsets();
   const { speech } = useServices();
   const isCameraOpen = useRecordingStore(selectIsCameraOpen);
@@ -61,7 +64,7 @@ function LiveRace({ race }: { race: Race }): ReactNode {
 
   // Sheets are siblings of the TouchArea, because touches in a modal bubble to its React parents.
   return (
-    <>
+    <View style={flexStyles.fill} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
       <MaxFontScaleContext value={1}>
         <TouchArea style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
           <LiveHeader
@@ -87,7 +90,7 @@ function LiveRace({ race }: { race: Race }): ReactNode {
         />
       )}
       {discardDialog}
-    </>
+    </View>
   );
 }
 
