@@ -32,5 +32,10 @@ export type UpdateRace = (transform: (race: Race) => Race) => Promise<void>;
 
 export function useUpdateRace(raceId: string): UpdateRace {
   const write = useWrite();
-  return (transform) => write((connection) => updateRace(connection, raceId, transform));
+  const queryClient = useQueryClient();
+  return async (transform) => {
+    await write((connection) => updateRace(connection, raceId, transform));
+    // The user's next action must start from the updated race.
+    await queryClient.refetchQueries({ queryKey: ['race', raceId] }, { cancelRefetch: false });
+  };
 }
