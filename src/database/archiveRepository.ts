@@ -3,6 +3,7 @@ import type { Athlete } from '@/domain/roster/athlete';
 
 import { listAthletes } from './athleteRepository';
 import { ARCHIVED_RACES, listRaceSummaries } from './historyRepository';
+import { updateRace } from './raceRepository';
 import type { SqlConnection } from './sql';
 import { listTemplates } from './templateRepository';
 
@@ -37,6 +38,8 @@ export async function setArchived(
   id: string,
   archived: boolean,
 ): Promise<void> {
+  // Archiving a race also changes its runners' rows.
+  if (kind === 'race') return updateRace(connection, id, (race) => ({ ...race, archived }));
   await connection.runAsync(`UPDATE ${TABLES[kind]} SET archived = ? WHERE id = ?`, [
     Number(archived),
     id,

@@ -57,3 +57,8 @@ export async function listRaceIds(
   );
   return rows.map((row) => row.id);
 }
+
+/** Runs a search that no key can match, which loads every race row into SQLite's page cache. */
+export async function preloadSearchKeys(connection: SqlConnection): Promise<void> {
+  await connection.getAllAsync(`SELECT id FROM races WHERE ${FILTER_CONDITION}`, [0, null, '\t']);
+}

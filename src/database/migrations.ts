@@ -52,7 +52,6 @@ export const MIGRATIONS = [
     searchKey TEXT NOT NULL
   );
   CREATE INDEX races_by_start ON races (archived, startEpochMs, id);
-  CREATE INDEX races_by_id ON races (id, archived, endEpochMs, mode, startEpochMs);
   CREATE INDEX races_active ON races (createdAt) WHERE endEpochMs IS NULL;
 
   CREATE TABLE race_runners (
@@ -69,11 +68,13 @@ export const MIGRATIONS = [
     hasOfficialTime INTEGER NOT NULL,
     shiftMs INTEGER NOT NULL,
     recordedTaps TEXT,
+    mode TEXT NOT NULL,
     recordDistanceM REAL,
+    historyEpochMs INTEGER,
     UNIQUE (raceId, lane)
   );
   CREATE INDEX race_runners_by_athlete
-    ON race_runners (athleteId, recordDistanceM, finishMs, raceId);
+    ON race_runners (athleteId, recordDistanceM, mode, finishMs, historyEpochMs, raceId);
 
   CREATE TABLE splits (
     raceRunnerId TEXT NOT NULL REFERENCES race_runners ON DELETE CASCADE,

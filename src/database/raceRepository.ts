@@ -1,4 +1,5 @@
 import { groupByKey } from '@/domain/collections';
+import { getHistoryEpochMs } from '@/domain/race/race';
 import type { Race, Runner } from '@/domain/race/types';
 
 import {
@@ -67,7 +68,13 @@ export async function getActiveRace(connection: SqlConnection): Promise<Race | n
   return row ? getRace(connection, row.id) : null;
 }
 
-/** Writes the race row, and each runner that is not the same object in `storedRace`. */
+/** A changed runner is a new object. Every runner's row also holds the race's `historyEpochMs`. */
+function listChangedRunners(race: Race, storedRace: Race | null): Runner[] {
+  if (!storedRace || getHistoryEpochMs(storedRace) !== getHistoryEpochMs(race)) return race.runners;
+  return race.runners.filter((runner) => !storedRace.runners.includes(runner));
+}
+
+/** Writes the race row, and the runners that differ from `storedRace`. */
 export async function saveRace(
   connection: SqlConnection,
   race: Race,
@@ -75,7 +82,7 @@ export async function saveRace(
 ): Promise<void> {
   await insertRows(connection, 'races', [encodeRace(race)], 'update');
 
-  const runners = race.runners.filter((runner) => !storedRace?.runners.includes(runner));
+  const runners = listChangedRunners(race, storedRace);
   if (runners.length === 0) return;
 
   // An athlete can be deleted while their race is in memory, and the write must still succeed.

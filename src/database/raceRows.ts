@@ -1,4 +1,4 @@
-import { getRunnerNames } from '@/domain/race/race';
+import { getHistoryEpochMs, getRunnerNames } from '@/domain/race/race';
 import type { Race, Runner, Split, VideoClip } from '@/domain/race/types';
 import { getRecordDistanceM } from '@/domain/results/records';
 import { getSearchKey } from '@/domain/text';
@@ -8,9 +8,14 @@ import { decodeJson, encodeJson, type Row } from './sql';
 
 /** `searchKey` exists because SQLite folds the letter case of ASCII only, and never accents. */
 export type RaceRow = Row<Omit<Race, 'runners'> & { searchKey: string }>;
-/** `recordDistanceM` lets an index find an athlete's best time without reading any split. */
+/** The last three columns let one index give an athlete's results without reading races or splits. */
 export type RunnerRow = Row<
-  Omit<Runner, 'splits' | 'clips'> & { raceId: string; recordDistanceM: number | null }
+  Omit<Runner, 'splits' | 'clips'> & {
+    raceId: string;
+    mode: Race['mode'];
+    recordDistanceM: number | null;
+    historyEpochMs: number | null;
+  }
 >;
 export type SplitRow = Row<Split & { raceRunnerId: string }>;
 export type ClipRow = Row<VideoClip & { raceRunnerId: string }>;
@@ -48,12 +53,14 @@ export function encodeRunner(race: Race, runner: Runner): RunnerRow {
     raceId: race.id,
     hasOfficialTime: Number(runner.hasOfficialTime),
     recordedTaps: encodeJson(runner.recordedTaps),
+    mode: race.mode,
     recordDistanceM: getRecordDistanceM(race, runner),
+    historyEpochMs: getHistoryEpochMs(race),
   };
 }
 
 export function decodeRunner(row: RunnerRow, splits: Split[], clips: VideoClip[]): Runner {
-  const { raceId, recordDistanceM, ...fields } = row;
+  const { raceId, mode, recordDistanceM, historyEpochMs, ...fields } = row;
   return {
     ...fields,
     hasOfficialTime: Boolean(row.hasOfficialTime),

@@ -8,14 +8,10 @@ import type {
 import type { Page } from './historyRepository';
 import type { SqlConnection } from './sql';
 
-/**
- * The ended, unarchived races of one athlete. CROSS JOIN makes SQLite start from the athlete, and
- * the covering index spares it a read of each race's wide row.
- */
-const ATHLETE_RACES = `
-  FROM race_runners CROSS JOIN races INDEXED BY races_by_id ON races.id = raceId
-  WHERE athleteId = ? AND archived = 0 AND endEpochMs IS NOT NULL`;
-const NEWEST_FIRST = 'startEpochMs DESC, raceId DESC';
+/** The ended, unarchived races of one athlete. */
+const ATHLETE_RACES = 'FROM race_runners WHERE athleteId = ? AND historyEpochMs IS NOT NULL';
+const NEWEST_FIRST = 'historyEpochMs DESC, raceId DESC';
+const RESULT_COLUMNS = 'raceId, mode, recordDistanceM AS distanceM, historyEpochMs AS startEpochMs';
 const MAX_PROGRESSION_LENGTH = 30;
 const EVENT_RESULTS = `${ATHLETE_RACES} AND mode = ? AND recordDistanceM = ?`;
 
@@ -36,7 +32,7 @@ export function listAthleteRaces(
   page: Page,
 ): Promise<AthleteRace[]> {
   return connection.getAllAsync(
-    `SELECT raceId, eventName, mode, startEpochMs, finishMs, classification
+    `SELECT raceId, eventName, races.mode, startEpochMs, finishMs, classification
      FROM race_runners JOIN races ON races.id = raceId
      WHERE race_runners.rowid IN (
        SELECT race_runners.rowid ${ATHLETE_RACES} ORDER BY ${NEWEST_FIRST} LIMIT ? OFFSET ?
@@ -53,7 +49,7 @@ export function listPersonalRecords(
 ): Promise<RecordResult[]> {
   // SQLite takes the other columns from the row that holds the minimum.
   return connection.getAllAsync(
-    `SELECT raceId, mode, recordDistanceM AS distanceM, startEpochMs, min(finishMs) AS finishMs
+    `SELECT ${RESULT_COLUMNS}, min(finishMs) AS finishMs
      ${ATHLETE_RACES} AND recordDistanceM IS NOT NULL
      GROUP BY recordDistanceM, mode ORDER BY count(*) DESC, recordDistanceM, mode`,
     [athleteId],
@@ -68,8 +64,8 @@ async function listEventResults(
   limit: number,
 ): Promise<RecordResult[]> {
   const results = await connection.getAllAsync<RecordResult>(
-    `SELECT raceId, mode, recordDistanceM AS distanceM, startEpochMs, finishMs ${EVENT_RESULTS}
-     ORDER BY startEpochMs DESC LIMIT ?`,
+    `SELECT ${RESULT_COLUMNS}, finishMs ${EVENT_RESULTS}
+     ORDER BY ${NEWEST_FIRST} LIMIT ?`,
     [athleteId, event.mode, event.distanceM, limit],
   );
   return results.reverse();
@@ -98,7 +94,7 @@ export async function getBestTimeMs(
   beforeEpochMs: number = Number.MAX_SAFE_INTEGER,
 ): Promise<number | null> {
   const [row] = await connection.getAllAsync<{ finishMs: number }>(
-    `SELECT finishMs ${EVENT_RESULTS} AND startEpochMs < ? ORDER BY finishMs LIMIT 1`,
+    `SELECT finishMs ${EVENT_RESULTS} AND historyEpochMs < ? ORDER BY finishMs LIMIT 1`,
     [athleteId, event.mode, event.distanceM, beforeEpochMs],
   );
   return row?.finishMs ?? null;
@@ -112,10 +108,9 @@ export async function listRecordRunnerIds(
   const results = await connection.getAllAsync<
     RecordResult & { runnerId: string; athleteId: string }
   >(
-    `SELECT race_runners.id AS runnerId, athleteId, raceId, mode, recordDistanceM AS distanceM,
-       startEpochMs, finishMs
-     FROM race_runners JOIN races ON races.id = raceId
-     WHERE raceId = ? AND archived = 0 AND athleteId IS NOT NULL AND recordDistanceM IS NOT NULL`,
+    `SELECT id AS runnerId, athleteId, ${RESULT_COLUMNS}, finishMs FROM race_runners
+     WHERE raceId = ? AND athleteId IS NOT NULL
+       AND recordDistanceM IS NOT NULL AND historyEpochMs IS NOT NULL`,
     [raceId],
   );
   const runnerIds: string[] = [];

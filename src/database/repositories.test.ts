@@ -1,4 +1,5 @@
 import { setOfficialTime } from '@/domain/race/corrections';
+import { stopRace } from '@/domain/race/lifecycle';
 import type { Race } from '@/domain/race/types';
 import {
   buildAthlete,
@@ -11,7 +12,7 @@ import {
 } from '@dev/sampleData/builders';
 import { createTestDatabase } from '@test/support/testDatabase';
 
-import { deleteItem } from './archiveRepository';
+import { deleteItem, setArchived } from './archiveRepository';
 import { ALL_RACES, listRaceIds } from './historyRepository';
 import { getRace, saveRace } from './raceRepository';
 import { listPersonalRecords, listRecordRunnerIds } from './recordRepository';
@@ -122,6 +123,29 @@ describe('personal records', () => {
         setOfficialTime(finishOnly, 'day2-1', 290_000),
       ]),
     ).toEqual([290_000]);
+  });
+
+  it('drops a record when its race is archived', async () => {
+    const { connection } = await createTestDatabase({
+      athletes: [athlete],
+      races: [buildResult(1, 75_000)],
+    });
+
+    await setArchived(connection, 'race', 'day1', true);
+
+    expect(await listPersonalRecords(connection, athlete.id)).toEqual([]);
+  });
+
+  it('counts an early finisher once the race has ended', async () => {
+    const running = buildStartedRace({
+      course: buildEvent('outdoor', 400),
+      runners: [{ athlete, finishMs: 60_000 }, {}],
+    });
+    const { connection } = await createTestDatabase({ athletes: [athlete], races: [running] });
+
+    await saveRace(connection, stopRace(running, 70_000), running);
+
+    expect(await listPersonalRecords(connection, athlete.id)).toMatchObject([{ finishMs: 60_000 }]);
   });
 
   it('keeps modes apart', async () => {

@@ -11,9 +11,10 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText(text: string): void;
+  onFocus?(): void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
+export function SearchField({ label, value, onChangeText, onFocus }: SearchFieldProps): ReactNode {
   return (
     <TextField
       isLabelHidden
@@ -21,6 +22,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       placeholder={label}
       value={value}
       onChangeText={onChangeText}
+      onFocus={onFocus}
       autoCapitalize="none"
       returnKeyType="search"
       leading={

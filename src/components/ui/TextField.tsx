@@ -45,6 +45,7 @@ export function TextField({
   trailing,
   style,
   textAlign,
+  onFocus,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors, isDark } = useTheme();
@@ -69,7 +70,10 @@ export function TextField({
           maxFontSizeMultiplier={1.5}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accentText}
-          onFocus={() => setIsFocused(true)}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, leading === undefined && styles.paddedInput, { textAlign }]}
           {...inputProps}

@@ -65,6 +65,11 @@ export function getRaceEpochMs(race: Race): number {
   return race.startEpochMs ?? Date.parse(race.createdAt);
 }
 
+/** Returns the start of a race that History lists, or null for an archived or unfinished one. */
+export function getHistoryEpochMs(race: Race): number | null {
+  return hasEnded(race) && !race.archived ? race.startEpochMs : null;
+}
+
 export function getRunner(race: Race, runnerId: string): Runner {
   const runner = race.runners.find(({ id }) => id === runnerId);
   if (!runner) throw new RangeError(`runnerId ${runnerId} is not in race ${race.id}`);
