@@ -1,5 +1,6 @@
 import { buildAthlete, buildReadyRace } from '@dev/sampleData/builders';
 
+import { defineScenario } from './scenario';
 import {
   fillField,
   getButton,
@@ -10,7 +11,6 @@ import {
   setFaults,
 } from '../support/preview';
 import { buildIrregularRace } from '../support/sampleRaces';
-import { defineScenario } from './scenario';
 
 defineScenario('import without a file', async ({ page, settings, saveScreenshot }) => {
   await openPreview(page, '/settings', { settings });
