@@ -56,17 +56,16 @@ export function listPersonalRecords(
   );
 }
 
-/** Returns the athlete's latest `limit` results in `event`, oldest first. */
+/** Returns the athlete's latest results in `event`, oldest first. */
 async function listEventResults(
   connection: SqlConnection,
   athleteId: string,
   event: RecordEvent,
-  limit: number,
 ): Promise<RecordResult[]> {
   const results = await connection.getAllAsync<RecordResult>(
     `SELECT ${RESULT_COLUMNS}, finishMs ${EVENT_RESULTS}
      ORDER BY ${NEWEST_FIRST} LIMIT ?`,
-    [athleteId, event.mode, event.distanceM, limit],
+    [athleteId, event.mode, event.distanceM, MAX_PROGRESSION_LENGTH],
   );
   return results.reverse();
 }
@@ -80,7 +79,7 @@ export async function listRecordProgressions(
   for (const record of await listPersonalRecords(connection, athleteId)) {
     progressions.push({
       ...record,
-      results: await listEventResults(connection, athleteId, record, MAX_PROGRESSION_LENGTH),
+      results: await listEventResults(connection, athleteId, record),
     });
   }
   return progressions;
