@@ -23,7 +23,7 @@ export function AthleteFormSheet({ athlete, onSubmit, onClose }: AthleteFormShee
   const [team, setTeam] = useState(athlete?.team ?? '');
   const [bibNumber, setBibNumber] = useState(athlete?.bibNumber ?? '');
   const [nameError, setNameError] = useState<string | null>(null);
-  const { isBusy, errorMessage, submit } = useSubmission(onClose);
+  const { isBusy, errorMessage, submitAction } = useSubmission(onClose);
 
   function changeName(text: string): void {
     setName(text);
@@ -35,7 +35,7 @@ export function AthleteFormSheet({ athlete, onSubmit, onClose }: AthleteFormShee
     const error = name === athlete?.name ? null : validateAthleteName(name, otherAthletes);
     setNameError(error);
     if (error !== null) return;
-    submit(() =>
+    submitAction(() =>
       onSubmit({
         name: normalizeText(name),
         team: normalizeText(team) || null,

@@ -32,7 +32,7 @@ export function NameSheet({
   onClose,
 }: NameSheetProps): ReactNode {
   const [name, setName] = useState(initialName);
-  const { isBusy, errorMessage, submit, clearError } = useSubmission(onClose);
+  const { isBusy, errorMessage, submitAction, clearError } = useSubmission(onClose);
 
   function changeName(text: string): void {
     setName(text);
@@ -40,7 +40,7 @@ export function NameSheet({
   }
 
   function submitName({ onSubmit }: NameAction): void {
-    submit(async () => {
+    submitAction(async () => {
       const nameError = validateName(name);
       if (nameError !== null) throw new InputError(nameError);
       await onSubmit(normalizeText(name));

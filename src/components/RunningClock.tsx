@@ -29,6 +29,6 @@ export function FixedClock({
 /** The race clock. It alone subscribes to the ticker, so a tick re-renders none of its parents. */
 export function RunningClock(props: ClockProps): ReactNode {
   const { raceTicker } = useRuntime();
-  const elapsedMs = useSyncExternalStore(raceTicker.subscribe, raceTicker.getValue);
+  const elapsedMs = useSyncExternalStore(raceTicker.addListener, raceTicker.getValue);
   return <FixedClock timeMs={Math.max(0, elapsedMs)} {...props} />;
 }

@@ -40,7 +40,7 @@ export function TimeSheet({
 }: TimeSheetProps): ReactNode {
   const initialText = initialMs === null ? '' : formatTime(initialMs);
   const [text, setText] = useState(initialText);
-  const { isBusy, errorMessage, submit, clearError } = useSubmission();
+  const { isBusy, errorMessage, submitAction, clearError } = useSubmission();
   const timeMs = parseTime(text);
 
   function changeText(newText: string): void {
@@ -49,7 +49,7 @@ export function TimeSheet({
   }
 
   function submitTime(): void {
-    submit(() => {
+    submitAction(() => {
       if (timeMs === null) throw new InputError(FORMAT_HINT);
       return onSubmit(timeMs);
     });

@@ -10,7 +10,7 @@ export interface RaceBuffer {
   stageRace(race: Race): void;
   stageDeletion(raceId: string): void;
   /** Writes every staged change in one transaction. On rejection they stay staged. */
-  flush(): Promise<void>;
+  writeStagedChanges(): Promise<void>;
   /** Returns the staged race when there is one, and otherwise the stored race. */
   readRace(raceId: string): Promise<Race | null>;
 }
@@ -20,7 +20,7 @@ export function createRaceBuffer(database: Database): RaceBuffer {
   const stagedRaces = new Map<string, Race | null>();
   let lastWrittenRace: Race | null = null;
 
-  async function flush(): Promise<void> {
+  async function writeStagedChanges(): Promise<void> {
     let changes: [string, Race | null][] = [];
     await database.write(async (connection) => {
       changes = [...stagedRaces];
@@ -39,7 +39,7 @@ export function createRaceBuffer(database: Database): RaceBuffer {
   return {
     stageRace: (race) => stagedRaces.set(race.id, race),
     stageDeletion: (raceId) => stagedRaces.set(raceId, null),
-    flush,
+    writeStagedChanges,
     readRace: async (raceId) =>
       stagedRaces.get(raceId) ?? database.read((connection) => getRace(connection, raceId)),
   };

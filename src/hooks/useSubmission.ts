@@ -9,7 +9,7 @@ export interface Submission {
   isBusy: boolean;
   /** Why the last submission failed. A form shows it in place, because a modal hides toasts. */
   errorMessage: string | null;
-  submit(action: () => Promise<unknown> | void): void;
+  submitAction(action: () => Promise<unknown> | void): void;
   clearError(): void;
 }
 
@@ -18,7 +18,7 @@ export function useSubmission(onSuccess?: () => void): Submission {
   const { busyName, runAction } = useExclusiveAction<'submit'>();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  function submit(action: () => Promise<unknown> | void): void {
+  function submitAction(action: () => Promise<unknown> | void): void {
     setErrorMessage(null);
     runAction(
       'submit',
@@ -33,7 +33,7 @@ export function useSubmission(onSuccess?: () => void): Submission {
   return {
     isBusy: busyName !== null,
     errorMessage,
-    submit,
+    submitAction,
     clearError: () => setErrorMessage(null),
   };
 }

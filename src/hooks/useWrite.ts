@@ -22,7 +22,7 @@ export function useWrite(): Write {
   const queryClient = useQueryClient();
   return async (task) => {
     // Staged taps go first, or their retry would overwrite this change.
-    await raceBuffer.flush();
+    await raceBuffer.writeStagedChanges();
     await database.write(task);
     void queryClient.invalidateQueries();
   };

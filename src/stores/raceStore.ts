@@ -84,7 +84,7 @@ export function createRaceStore(options: RaceStoreOptions): RaceStore {
 
   return createStore<RaceStoreState>((set, get) => {
     function flushChanges(): void {
-      raceBuffer.flush().then(
+      raceBuffer.writeStagedChanges().then(
         () => set({ isSaveFailing: false }),
         () => {
           set({ isSaveFailing: true });

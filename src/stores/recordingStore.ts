@@ -112,7 +112,9 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
       deleteRecording(services, recording);
     }
     // Until the clip's row is stored, the pending row lets a relaunch recover the file.
-    ignoreFailure(raceBuffer.flush().then(() => database.write(clearPendingRecording)));
+    ignoreFailure(
+      raceBuffer.writeStagedChanges().then(() => database.write(clearPendingRecording)),
+    );
     return isKept ? (recording.stopCall?.reason ?? 'interrupted') : 'clip-lost';
   }
 

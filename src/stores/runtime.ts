@@ -46,7 +46,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
   });
   const raceTicker = createTicker(raceStore.getState().getElapsedMs);
   raceStore.subscribe((state, previous) => {
-    if (state.race?.state !== previous.race?.state) raceTicker.refresh();
+    if (state.race?.state !== previous.race?.state) raceTicker.sampleValue();
   });
 
   function handleAppStateChange(appState: string): void {

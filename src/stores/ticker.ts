@@ -1,9 +1,9 @@
 /** Samples one value on one timer for all of its listeners, so that they show the same time. */
 export interface Ticker {
-  subscribe(listener: () => void): () => void;
+  addListener(listener: () => void): () => void;
   getValue(): number;
   /** Samples now, without waiting for the timer. */
-  refresh(): void;
+  sampleValue(): void;
 }
 
 /** About 30 updates a second. It is no multiple of 10, so that the last digit does not repeat. */
@@ -14,15 +14,15 @@ export function createTicker(readValue: () => number): Ticker {
   let value = readValue();
   let timer: ReturnType<typeof setInterval> | undefined;
 
-  function refresh(): void {
+  function sampleValue(): void {
     value = readValue();
     listeners.forEach((listener) => listener());
   }
 
-  function subscribe(listener: () => void): () => void {
+  function addListener(listener: () => void): () => void {
     if (listeners.size === 0) {
       value = readValue();
-      timer = setInterval(refresh, TICK_INTERVAL_MS);
+      timer = setInterval(sampleValue, TICK_INTERVAL_MS);
     }
     listeners.add(listener);
     return () => {
@@ -31,5 +31,5 @@ export function createTicker(readValue: () => number): Ticker {
     };
   }
 
-  return { subscribe, refresh, getValue: () => value };
+  return { addListener, sampleValue, getValue: () => value };
 }

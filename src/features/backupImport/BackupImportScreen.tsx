@@ -37,7 +37,7 @@ function BackupPreview({
   const { backup, newContent } = content;
   const { settingsStore } = useRuntime();
   const write = useWrite();
-  const { isBusy, errorMessage, submit } = useSubmission(() => router.dismissTo('/settings'));
+  const { isBusy, errorMessage, submitAction } = useSubmission(() => router.dismissTo('/settings'));
   const hasNewContent = countItems(newContent) + Object.keys(newContent.settings).length > 0;
 
   async function importBackup(): Promise<void> {
@@ -82,7 +82,7 @@ function BackupPreview({
       <ScreenFooter>
         <FieldError message={errorMessage} />
         {hasNewContent ? (
-          <Button label="Import" isBusy={isBusy} onPress={() => submit(importBackup)} />
+          <Button label="Import" isBusy={isBusy} onPress={() => submitAction(importBackup)} />
         ) : (
           <Button label="Done" onPress={router.back} />
         )}

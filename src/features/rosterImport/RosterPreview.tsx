@@ -85,7 +85,7 @@ export function RosterPreview({
   const { validRows, rejectedRows, skippedRows } = preview;
   const { clock, createId } = useServices();
   const write = useWrite();
-  const { isBusy, errorMessage, submit } = useSubmission(() => router.dismissTo('/roster'));
+  const { isBusy, errorMessage, submitAction } = useSubmission(() => router.dismissTo('/roster'));
   const athleteCount = formatCount(validRows.length, 'athlete');
 
   async function importAthletes(): Promise<void> {
@@ -134,7 +134,7 @@ export function RosterPreview({
           <Button
             label={`Import ${athleteCount}`}
             isBusy={isBusy}
-            onPress={() => submit(importAthletes)}
+            onPress={() => submitAction(importAthletes)}
           />
         ) : (
           <Button label="Choose another file" onPress={onPickAnother} />

@@ -10,7 +10,7 @@ import { useSubmission } from '@/hooks/useSubmission';
 import type { StepProps } from './step';
 
 export function LinkAthleteSheet({ runner, updateRace, onClose }: StepProps): ReactNode {
-  const { errorMessage, submit } = useSubmission(onClose);
+  const { errorMessage, submitAction } = useSubmission(onClose);
   return (
     <Sheet
       isFullHeight
@@ -24,7 +24,7 @@ export function LinkAthleteSheet({ runner, updateRace, onClose }: StepProps): Re
           <PressableRow
             {...getAthleteRowProps(athlete)}
             onPress={() =>
-              submit(() => updateRace((stored) => linkAthlete(stored, runner.id, athlete)))
+              submitAction(() => updateRace((stored) => linkAthlete(stored, runner.id, athlete)))
             }
           />
         )}

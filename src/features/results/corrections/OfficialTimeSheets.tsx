@@ -99,7 +99,7 @@ export function AlignRunnersSheet({
   updateRace,
   onClose,
 }: AlignRunnersSheetProps): ReactNode {
-  const { isBusy, errorMessage, submit } = useSubmission(onClose);
+  const { isBusy, errorMessage, submitAction } = useSubmission(onClose);
   return (
     <Sheet
       title="Shift the others too?"
@@ -110,7 +110,9 @@ export function AlignRunnersSheet({
       <Button
         label={`Shift ${formatCount(runnerCount, 'runner')}`}
         isBusy={isBusy}
-        onPress={() => submit(() => updateRace((stored) => alignOtherRunners(stored, runner.id)))}
+        onPress={() =>
+          submitAction(() => updateRace((stored) => alignOtherRunners(stored, runner.id)))
+        }
       />
       <Button label="Leave them" variant="secondary" onPress={onClose} />
     </Sheet>

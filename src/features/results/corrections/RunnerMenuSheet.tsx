@@ -25,7 +25,7 @@ export function RunnerMenuSheet({
   onShareCard,
   onClose,
 }: RunnerMenuSheetProps): ReactNode {
-  const { errorMessage, submit } = useSubmission(onClose);
+  const { errorMessage, submitAction } = useSubmission(onClose);
   const { id, athleteId, splits } = runner;
   const isTyped = athleteId === null;
 
@@ -91,7 +91,7 @@ export function RunnerMenuSheet({
             runner.status === 'finished' && {
               label: 'Mark DNF',
               icon: 'close-circle',
-              onPress: () => submit(() => updateRace((stored) => correctToDnf(stored, id))),
+              onPress: () => submitAction(() => updateRace((stored) => correctToDnf(stored, id))),
             },
             hasCorrections(race) && { ...REVERT_ACTION, onPress: () => onStep({ name: 'revert' }) },
           ]}

@@ -81,7 +81,7 @@ export function EditSplitSheet({
             icon: 'trash',
             isDestructive: true,
             onPress: () =>
-              deletion.submit(() =>
+              deletion.submitAction(() =>
                 updateRace((stored) => deleteSplit(stored, runner.id, split.index)),
               ),
           },
@@ -99,7 +99,7 @@ export function MoveSplitSheet({
   updateRace,
   onClose,
 }: SplitStepProps): ReactNode {
-  const { errorMessage, submit } = useSubmission(onClose);
+  const { errorMessage, submitAction } = useSubmission(onClose);
   return (
     <RunnerChoiceSheet
       title="Whose split was it?"
@@ -107,7 +107,9 @@ export function MoveSplitSheet({
       runners={race.runners.filter(({ id }) => id !== runner.id)}
       errorMessage={errorMessage}
       onSelect={(target) =>
-        submit(() => updateRace((stored) => moveSplit(stored, runner.id, split.index, target.id)))
+        submitAction(() =>
+          updateRace((stored) => moveSplit(stored, runner.id, split.index, target.id)),
+        )
       }
       onClose={onClose}
     />
