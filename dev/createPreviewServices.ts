@@ -31,7 +31,7 @@ export function createPreviewServices(parameters: URLSearchParams): Services {
     clock: deviceClock,
     filePicker: browserFilePicker,
     fileStorage,
-    haptics: { play() {} },
+    haptics: { playPattern() {} },
     shareSheet: createBrowserShareSheet(fileStorage),
     speech: deviceSpeech,
     touchSurface: pointerTouchSurface,

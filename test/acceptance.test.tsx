@@ -109,10 +109,10 @@ test('6. the race finishes and opens Results after the last runner', async () =>
 
 test('7. a split is spoken, and the next tap registers while it plays', async () => {
   const device = await launchRunningRace({ voiceOn: true, runners: [{}, {}] });
-  device.speech.speak.mockReturnValue(new Promise(() => {}));
+  device.speech.speakText.mockReturnValue(new Promise(() => {}));
 
   await tapLaps(device, 'Maya Okafor', [72_400]);
-  expect(device.speech.speak).toHaveBeenCalledWith('Maya, seventy-two point four', 1);
+  expect(device.speech.speakText).toHaveBeenCalledWith('Maya, seventy-two point four', 1);
 
   await tapLaps(device, 'Elena Ruiz', [200]);
   expect(await readStoredTimes(device)).toEqual([[72_400], [72_600]]);

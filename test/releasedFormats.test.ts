@@ -28,7 +28,7 @@ describe.each(readdirSync(DIRECTORY))('files of release %s', (release) => {
       key === 'clips' ? [] : value,
     );
 
-    await database.write((connection) =>
+    await database.runTransaction((connection) =>
       mergeBackup(connection, parseBackup(readFixture('backup.json'))),
     );
 

@@ -10,7 +10,7 @@ const FRAME_INTERVAL_MS = 50;
 function createRecorder(canvas: HTMLCanvasElement, fileStorage: FakeFileStorage): Recorder {
   const mediaRecorder = new MediaRecorder(canvas.captureStream());
   return {
-    record: () =>
+    recordClip: () =>
       new Promise((resolve) => {
         const startMs = performance.now();
         mediaRecorder.ondataavailable = ({ data }) => {
@@ -19,7 +19,7 @@ function createRecorder(canvas: HTMLCanvasElement, fileStorage: FakeFileStorage)
         };
         mediaRecorder.start();
       }),
-    stop: () => mediaRecorder.stop(),
+    stopRecording: () => mediaRecorder.stop(),
   };
 }
 

@@ -30,7 +30,7 @@ export async function openPreviewConnection(
   const connection = await openDeviceConnection();
   const database = await openDatabase(connection);
   const seed = createSeed(seedName);
-  if (seed) await database.write((transaction) => mergeBackup(transaction, seed));
+  if (seed) await database.runTransaction((transaction) => mergeBackup(transaction, seed));
 
   window.previewFaults = {
     areWritesFailing: fault === 'write-failed',

@@ -18,7 +18,7 @@ export const browserFilePicker: FilePicker = {
       name: file.name,
       sizeBytes: file.size,
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-      release() {},
+      deleteCopy() {},
     };
   },
 };

@@ -23,7 +23,7 @@ export function createFakeVideoRenderer(fileStorage: FakeFileStorage): FakeVideo
       return videoInfo;
     },
 
-    async render(request, onProgress, signal) {
+    async renderVideo(request, onProgress, signal) {
       renderer.lastRequest = request;
       fileStorage.writeText(request.outputUri, JSON.stringify(request));
       for (let step = 1; step <= STEP_COUNT; step += 1) {

@@ -29,7 +29,7 @@ it('asks for an update when the database is newer', async () => {
 it('returns to the running race after a render error', async () => {
   const device = await launchRunningRace({ voiceOn: true });
   const errorSpy = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
-  device.speech.prepare.mockImplementationOnce(() => {
+  device.speech.startEngine.mockImplementationOnce(() => {
     throw new Error('Effect failed');
   });
   await pressButtons('Back', 'Return to race');

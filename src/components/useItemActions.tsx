@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { useItemWrites, type StoredItem } from '@/hooks/useItemWrites';
-import { showWriteError } from '@/hooks/useWrite';
+import { showWriteError } from '@/hooks/useTransaction';
 
 import { ConfirmDialog } from './ui/ConfirmDialog';
 import type { MenuAction } from './ui/Menu';

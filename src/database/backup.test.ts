@@ -17,7 +17,9 @@ const SEASON = createSeason(SAMPLE_EPOCH_MS);
 const SEASON_TEXT = serializeBackup(SEASON);
 
 function importText(database: Database, text: string) {
-  return database.write((connection) => mergeBackup(connection, parseBackup(Buffer.from(text))));
+  return database.runTransaction((connection) =>
+    mergeBackup(connection, parseBackup(Buffer.from(text))),
+  );
 }
 
 const dataArbitrary = fc

@@ -13,7 +13,7 @@ export async function readBackup(
   database: Database,
   onProgress?: (progress: number) => void,
 ): Promise<Backup> {
-  const { raceIds, ...content } = await database.read(async (connection) => ({
+  const { raceIds, ...content } = await database.runQuery(async (connection) => ({
     athletes: await listAthletes(connection),
     templates: await listTemplates(connection),
     settings: await getStoredSettings(connection),

@@ -11,21 +11,21 @@ it('rolls back a failed write without disturbing an overlapping one', async () =
   const { database } = await createTestDatabase();
 
   await Promise.allSettled([
-    database.write(async (connection) => {
+    database.runTransaction(async (connection) => {
       await saveAthletes(connection, [buildAthlete('Elena')]);
       throw new Error('task failed');
     }),
-    database.write((connection) => saveAthletes(connection, [MAYA])),
+    database.runTransaction((connection) => saveAthletes(connection, [MAYA])),
   ]);
 
-  expect(await database.read(listAthletes)).toEqual([MAYA]);
+  expect(await database.runQuery(listAthletes)).toEqual([MAYA]);
 });
 
 it('stores SQL syntax in a name as text', async () => {
   const athlete = buildAthlete(`Robert'); DROP TABLE athletes; --`);
   const { database } = await createTestDatabase({ athletes: [athlete] });
 
-  expect(await database.read(listAthletes)).toEqual([athlete]);
+  expect(await database.runQuery(listAthletes)).toEqual([athlete]);
 });
 
 it('keeps the data through a later migration', async () => {

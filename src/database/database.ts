@@ -8,9 +8,9 @@ type Task<Result> = (connection: SqlConnection) => Promise<Result>;
  * back, and a read beside a transaction would see its uncommitted rows.
  */
 export interface Database {
-  read<Result>(task: Task<Result>): Promise<Result>;
+  runQuery<Result>(task: Task<Result>): Promise<Result>;
   /** Runs `task` in one transaction, which rolls back when `task` rejects. */
-  write(task: Task<unknown>): Promise<void>;
+  runTransaction(task: Task<unknown>): Promise<void>;
 }
 
 /** Keeps even 20,000 race rows in memory from one keystroke of a search to the next. */
@@ -34,8 +34,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   }
 
   return {
-    read: enqueueTask,
-    write: (task) =>
+    runQuery: enqueueTask,
+    runTransaction: (task) =>
       enqueueTask(() =>
         connection.withTransactionAsync(async () => {
           await task(connection);

@@ -7,19 +7,19 @@ import { getRaces } from './raceRepository';
 const RACES_PER_BATCH = 25;
 
 /**
- * Returns `convert(race)` for each of `raceIds`, and reports progress from 0 to 1.
+ * Returns `convertRace(race)` for each of `raceIds`, and reports progress from 0 to 1.
  * Each batch is its own task, so a long export never holds up the writes of a running race.
  */
 export async function mapStoredRaces<Result>(
   database: Database,
   raceIds: string[],
-  convert: (race: Race) => Result,
+  convertRace: (race: Race) => Result,
   onProgress?: (progress: number) => void,
 ): Promise<Result[]> {
   const results: Result[] = [];
   for (const batchIds of splitIntoChunks(raceIds, RACES_PER_BATCH)) {
-    const races = await database.read((connection) => getRaces(connection, batchIds));
-    results.push(...races.map(convert));
+    const races = await database.runQuery((connection) => getRaces(connection, batchIds));
+    results.push(...races.map(convertRace));
     onProgress?.(results.length / raceIds.length);
   }
   return results;

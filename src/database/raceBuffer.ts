@@ -22,7 +22,7 @@ export function createRaceBuffer(database: Database): RaceBuffer {
 
   async function writeStagedChanges(): Promise<void> {
     let changes: [string, Race | null][] = [];
-    await database.write(async (connection) => {
+    await database.runTransaction(async (connection) => {
       changes = [...stagedRaces];
       for (const [raceId, race] of changes) {
         if (race) await saveRace(connection, race, lastWrittenRace);
@@ -41,6 +41,6 @@ export function createRaceBuffer(database: Database): RaceBuffer {
     stageDeletion: (raceId) => stagedRaces.set(raceId, null),
     writeStagedChanges,
     readRace: async (raceId) =>
-      stagedRaces.get(raceId) ?? database.read((connection) => getRace(connection, raceId)),
+      stagedRaces.get(raceId) ?? database.runQuery((connection) => getRace(connection, raceId)),
   };
 }

@@ -66,15 +66,17 @@ export function abbreviateName(name: string): string {
   return /\p{L}/u.test(lastInitial) ? `${getFirstName(name)} ${lastInitial}.` : name;
 }
 
-/** Returns `shorten(name)`, or the whole `name` when another of `allNames` shortens equally. */
-export function shortenUniquely(
+/** Returns `getShortName(name)`, or the whole `name` when another of `allNames` shortens equally. */
+export function abbreviateUniquely(
   name: string,
   allNames: string[],
-  shorten: (name: string) => string,
+  getShortName: (name: string) => string,
 ): string {
-  const shortKey = getNameKey(shorten(name));
-  const matchCount = allNames.filter((other) => getNameKey(shorten(other)) === shortKey).length;
-  return matchCount > 1 ? name : shorten(name);
+  const shortKey = getNameKey(getShortName(name));
+  const matchCount = allNames.filter(
+    (other) => getNameKey(getShortName(other)) === shortKey,
+  ).length;
+  return matchCount > 1 ? name : getShortName(name);
 }
 
 /** Returns "1 lap" or "4 laps". */

@@ -13,13 +13,13 @@ import { useRuntime } from './useRuntime';
 
 const PAGE_SIZE = 20;
 
-/** `queryKey` must hold every value that `read` depends on. */
+/** `queryKey` must hold every value that `readData` depends on. */
 export function useDatabaseQuery<Data>(
   queryKey: QueryKey,
-  read: (connection: SqlConnection) => Promise<Data>,
+  readData: (connection: SqlConnection) => Promise<Data>,
 ): UseQueryResult<Data> {
   const { database } = useRuntime();
-  return useQuery({ queryKey, queryFn: () => database.read(read) });
+  return useQuery({ queryKey, queryFn: () => database.runQuery(readData) });
 }
 
 export interface PagedQuery<Item> {
@@ -39,7 +39,9 @@ export function usePagedQuery<Item>(
   const { data, isError, isFetching, hasNextPage, refetch, fetchNextPage } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) =>
-      database.read((connection) => readPage(connection, { offset: pageParam, limit: PAGE_SIZE })),
+      database.runQuery((connection) =>
+        readPage(connection, { offset: pageParam, limit: PAGE_SIZE }),
+      ),
     initialPageParam: 0,
     getNextPageParam: (lastPage, _pages, lastOffset) =>
       lastPage.length === PAGE_SIZE ? lastOffset + PAGE_SIZE : null,

@@ -14,7 +14,7 @@ export type ImportState<Content> =
 export interface FileReader<Content> {
   /** Throws an InputError for an oversized file, before any of it is read. */
   assertSize(sizeBytes: number): void;
-  parse(bytes: Uint8Array): Promise<Content>;
+  parseBytes(bytes: Uint8Array): Promise<Content>;
 }
 
 export interface FileImport<Content> {
@@ -39,10 +39,10 @@ export function useFileImport<Content>(reader: FileReader<Content>): FileImport<
       return {
         status: 'ready',
         fileName: file.name,
-        content: await reader.parse(await file.readBytes()),
+        content: await reader.parseBytes(await file.readBytes()),
       };
     } finally {
-      file.release();
+      file.deleteCopy();
     }
   }
 

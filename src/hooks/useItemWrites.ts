@@ -3,7 +3,7 @@ import { deleteItem, setArchived, type ItemKind } from '@/database/archiveReposi
 import { getRaceVideoDirectory } from '@/domain/race/clips';
 import { useServices } from '@/services/services';
 
-import { showWriteError, useWrite } from './useWrite';
+import { showWriteError, useTransaction } from './useTransaction';
 
 /** A race, template or athlete. */
 export interface StoredItem {
@@ -20,11 +20,11 @@ interface ItemWrites {
 
 /** Each write confirms success in a toast, and rejects on failure. */
 export function useItemWrites(): ItemWrites {
-  const write = useWrite();
+  const runTransaction = useTransaction();
   const { fileStorage } = useServices();
 
   async function restoreItem({ kind, id, name }: StoredItem): Promise<void> {
-    await write((connection) => setArchived(connection, kind, id, false));
+    await runTransaction((connection) => setArchived(connection, kind, id, false));
     showToast({ tone: 'success', message: `Restored ${name}` });
   }
 
@@ -32,13 +32,13 @@ export function useItemWrites(): ItemWrites {
     restoreItem,
 
     async archiveItem(item) {
-      await write((connection) => setArchived(connection, item.kind, item.id, true));
+      await runTransaction((connection) => setArchived(connection, item.kind, item.id, true));
       const undoAction = { label: 'Undo', onPress: () => restoreItem(item).catch(showWriteError) };
       showToast({ tone: 'success', message: `Archived ${item.name}`, actions: [undoAction] });
     },
 
     async deleteItem({ kind, id, name }) {
-      await write((connection) => deleteItem(connection, kind, id));
+      await runTransaction((connection) => deleteItem(connection, kind, id));
       if (kind === 'race')
         fileStorage.deleteDirectory(fileStorage.getDocumentUri(getRaceVideoDirectory(id)));
       showToast({ tone: 'success', message: `Deleted ${name}` });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { getUserMessage } from '@/domain/InputError';
 
 import { useExclusiveAction } from './useExclusiveAction';
-import { WRITE_ERROR_MESSAGE } from './useWrite';
+import { WRITE_ERROR_MESSAGE } from './useTransaction';
 
 export interface Submission {
   isBusy: boolean;

@@ -22,7 +22,7 @@ export interface PickedFile {
   sizeBytes: number;
   readBytes(): Promise<Uint8Array>;
   /** Deletes the picker's temporary copy. */
-  release(): void;
+  deleteCopy(): void;
 }
 
 export interface FilePicker {

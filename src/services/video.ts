@@ -7,8 +7,8 @@ export type PermissionResult = 'granted' | 'camera-denied' | 'microphone-denied'
 
 export interface Recorder {
   /** Starts recording, and resolves to the temporary file's URI when the recording ends. */
-  record(): Promise<string>;
-  stop(): void;
+  recordClip(): Promise<string>;
+  stopRecording(): void;
 }
 
 export interface CameraPreviewProps {
@@ -44,7 +44,7 @@ export interface VideoRenderer {
   /** Rejects when the file is not a playable video. */
   readVideoInfo(uri: string): Promise<VideoInfo>;
   /** Writes an MP4 file and reports progress from 0 to 1. Rejects when `signal` aborts. */
-  render(
+  renderVideo(
     request: RenderRequest,
     onProgress: (progress: number) => void,
     signal: AbortSignal,
@@ -60,9 +60,9 @@ export interface AudioSession {
 }
 
 export interface PlayerControls {
-  play(): void;
-  pause(): void;
-  seek(clipMs: number): void;
+  startPlayback(): void;
+  pausePlayback(): void;
+  seekTo(clipMs: number): void;
 }
 
 export interface VideoPlayerProps {

@@ -2,7 +2,7 @@ import type { PendingRecording } from '@/database/pendingRecordingRepository';
 import type { VideoClip } from '@/domain/race/types';
 import type { Services } from '@/services/services';
 
-/** Moves the camera's file into documents. Without `temporaryUri`, it looks for a leftover file. */
+/** Moves the camera's file into documents. Without `temporaryUri`, it looks for an orphaned file. */
 export async function moveRecording(
   { camera, fileStorage }: Services,
   recording: PendingRecording,

@@ -80,7 +80,7 @@ function getFirstFrameMs({ startCallMs, stopCall }: ActiveRecording, durationMs:
 function waitForFile(recording: ActiveRecording): Promise<string | null> {
   return new Promise((resolve) => {
     recording.cancelWait = () => resolve(null);
-    recording.recorder.record().then(resolve, recording.cancelWait);
+    recording.recorder.recordClip().then(resolve, recording.cancelWait);
   });
 }
 
@@ -113,7 +113,7 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
     }
     // Until the clip's row is stored, the pending row lets a relaunch recover the file.
     ignoreFailure(
-      raceBuffer.writeStagedChanges().then(() => database.write(clearPendingRecording)),
+      raceBuffer.writeStagedChanges().then(() => database.runTransaction(clearPendingRecording)),
     );
     return isKept ? (recording.stopCall?.reason ?? 'interrupted') : 'clip-lost';
   }
@@ -124,7 +124,9 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
     }
 
     async function runRecording(recording: ActiveRecording): Promise<void> {
-      ignoreFailure(database.write((connection) => savePendingRecording(connection, recording)));
+      ignoreFailure(
+        database.runTransaction((connection) => savePendingRecording(connection, recording)),
+      );
       const storageTimer = setInterval(() => {
         if (isStorageLow()) void get().stopRecording('low-storage');
       }, STORAGE_POLL_MS);
@@ -186,7 +188,7 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
         const recording = activeRecording;
         recording.stopCall = { reason, timeMs: continuousClock.getContinuousMs() };
         set({ status: 'saving' });
-        recording.recorder.stop();
+        recording.recorder.stopRecording();
         const timeout = setTimeout(() => recording.cancelWait?.(), STOP_TIMEOUT_MS);
         await completion;
         clearTimeout(timeout);

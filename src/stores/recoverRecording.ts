@@ -13,18 +13,18 @@ export async function recoverRecording(
   services: Services,
   database: Database,
 ): Promise<RecordingNotice | null> {
-  const recording = await database.read(getPendingRecording);
+  const recording = await database.runQuery(getPendingRecording);
   if (recording === null) return null;
 
   await moveRecording(services, recording, null);
   const durationMs = await readDurationMs(services, recording);
   if (durationMs === null) {
     deleteRecording(services, recording);
-    await database.write(clearPendingRecording);
+    await database.runTransaction(clearPendingRecording);
     return 'clip-lost';
   }
 
-  await database.write(async (connection) => {
+  await database.runTransaction(async (connection) => {
     await updateRace(connection, recording.raceId, (race) => {
       if (listClips(race).some((clip) => clip.id === recording.clipId)) return race;
       const startOffsetMs = recording.startEpochMs - getRaceEpochMs(race);

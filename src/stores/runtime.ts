@@ -31,7 +31,7 @@ export async function createRuntime(services: Services): Promise<Runtime> {
 
   // A failed recovery must not block timing. The next launch tries it again.
   const initialNotice = await recoverRecording(services, database).catch(() => null);
-  const activeRace = await database.read(getActiveRace);
+  const activeRace = await database.runQuery(getActiveRace);
 
   const continuousClock = createContinuousClock(clock);
   const raceBuffer = createRaceBuffer(database);

@@ -18,11 +18,11 @@ export function createSettingsStore(database: Database): SettingsStore {
     settings: DEFAULT_SETTINGS,
 
     async loadSettings() {
-      set({ settings: { ...DEFAULT_SETTINGS, ...(await database.read(getStoredSettings)) } });
+      set({ settings: { ...DEFAULT_SETTINGS, ...(await database.runQuery(getStoredSettings)) } });
     },
 
     async updateSettings(changes) {
-      await database.write((connection) => saveSettings(connection, changes));
+      await database.runTransaction((connection) => saveSettings(connection, changes));
       set(({ settings }) => ({ settings: { ...settings, ...changes } }));
     },
   }));

@@ -39,13 +39,13 @@ const TEXT_COLORS = [
 
 describe.each(Object.entries(THEMES))(
   'the %s theme',
-  (_name, { colors, lineColors, glowStrength }) => {
+  (_name, { colors, lineColors, glowOpacity }) => {
     const background = parseColor(colors.background);
     const baseColors = [
       background,
       parseColor(colors.surface),
       ...Object.values(GLOW_COLORS).map((glow) =>
-        blendColors(background, parseColor(glow, 0.2 * glowStrength)),
+        blendColors(background, parseColor(glow, 0.2 * glowOpacity)),
       ),
     ];
     const backgrounds = [

@@ -110,16 +110,16 @@ export interface Theme {
   /** The color of each lane's chart line and progress bar. */
   lineColors: string[];
   /** Multiplies the opacity of the background glow. */
-  glowStrength: number;
+  glowOpacity: number;
 }
 
 export const THEMES: Record<ThemeName, Theme> = {
-  dark: { isDark: true, colors: DARK_COLORS, lineColors: LANE_COLORS, glowStrength: 1 },
+  dark: { isDark: true, colors: DARK_COLORS, lineColors: LANE_COLORS, glowOpacity: 1 },
   daylight: {
     isDark: false,
     colors: DAYLIGHT_COLORS,
     lineColors: DAYLIGHT_LINE_COLORS,
-    glowStrength: 0.4,
+    glowOpacity: 0.4,
   },
 };
 

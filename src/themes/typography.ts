@@ -62,7 +62,7 @@ export function getTextStyle(variant: TextVariant, size?: number): TextStyle {
 /** A line height would misplace the text of a single-line input on iOS. */
 export const INPUT_TEXT_STYLE: TextStyle = { fontFamily: 'Manrope_700Bold', fontSize: 16 };
 
-/** Upper estimates of Barlow Condensed character widths, as shares of the font size. */
+/** Upper estimates of Barlow Condensed character widths, as a fraction of the font size. */
 const CHARACTER_WIDTHS: [RegExp, number][] = [
   [/[ .,:'’·iIjl]/, 0.26],
   [/[mwMW]/, 0.7],

@@ -4,12 +4,12 @@ import type { Clock } from '@/services/clock';
 import type { CameraPreviewProps, PermissionResult, Recorder } from '@/services/video';
 import type { FakeFileStorage } from '@dev/fakes/fileStorage';
 
-/** How long after `record` the first frame is captured. */
+/** How long after `recordClip` the first frame is captured. */
 export const CAMERA_DELAY_MS = 400;
 
 export function createFakeCamera(fileStorage: FakeFileStorage, clock: Clock) {
   let recording: { startMs: number; resolve(uri: string): void; reject(error: Error): void };
-  let leftoverUri: string | null = null;
+  let orphanedUri: string | null = null;
 
   function writeClip(isPlayable = true) {
     const durationMs = clock.getMonotonicMs() - recording.startMs - CAMERA_DELAY_MS;
@@ -18,11 +18,11 @@ export function createFakeCamera(fileStorage: FakeFileStorage, clock: Clock) {
   }
 
   const recorder: Recorder = {
-    record: () =>
+    recordClip: () =>
       new Promise((resolve, reject) => {
         recording = { startMs: clock.getMonotonicMs(), resolve, reject };
       }),
-    stop() {
+    stopRecording() {
       if (camera.isResponsive) recording.resolve(writeClip());
     },
   };
@@ -42,10 +42,10 @@ export function createFakeCamera(fileStorage: FakeFileStorage, clock: Clock) {
     setZoom: jest.fn(),
     requestPermissions: jest.fn(async (): Promise<PermissionResult> => camera.permission),
     findTemporaryRecording: () =>
-      leftoverUri !== null && fileStorage.files.has(leftoverUri) ? leftoverUri : null,
+      orphanedUri !== null && fileStorage.files.has(orphanedUri) ? orphanedUri : null,
     /** Leaves the recording's file in the cache without reporting it, as a kill does. */
-    leaveFile({ isPlayable }: { isPlayable: boolean }) {
-      leftoverUri = writeClip(isPlayable);
+    createOrphanedFile({ isPlayable }: { isPlayable: boolean }) {
+      orphanedUri = writeClip(isPlayable);
     },
     rejectRecording: () => recording.reject(new Error('Video recording failed')),
   };

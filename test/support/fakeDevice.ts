@@ -13,13 +13,13 @@ import { measureFakeView } from './fakeLayout';
 import { createTestDatabase } from './testDatabase';
 
 function createFakePlayer() {
-  const player = { seek: jest.fn(), reportError() {}, VideoPlayer };
+  const player = { seekTo: jest.fn(), reportError() {}, VideoPlayer };
 
   function VideoPlayer({ ref, onPlayingChange, onError }: VideoPlayerProps) {
     useImperativeHandle(ref, () => ({
-      play: () => onPlayingChange(true),
-      pause: () => onPlayingChange(false),
-      seek: player.seek,
+      startPlayback: () => onPlayingChange(true),
+      pausePlayback: () => onPlayingChange(false),
+      seekTo: player.seekTo,
     }));
     useEffect(() => {
       Object.assign(player, { reportError: onError });
@@ -45,9 +45,9 @@ export async function createFakeDevice(data: Partial<Backup> = {}) {
     audioSession: { allowHapticsWhileRecording: jest.fn(), restoreSilentSwitch: jest.fn() },
     camera: createFakeCamera(fileStorage, clock),
     filePicker: { pickFile: jest.fn(async (): Promise<PickedFile | null> => null) },
-    haptics: { play: jest.fn() },
+    haptics: { playPattern: jest.fn() },
     shareSheet: { shareFile: jest.fn(), shareText: jest.fn(), copyText: jest.fn() },
-    speech: { prepare: jest.fn(), speak: jest.fn(), stop: jest.fn() },
+    speech: { startEngine: jest.fn(), speakText: jest.fn(), stopSpeaking: jest.fn() },
     touchSurface: { ...deviceTouchSurface, measureView: measureFakeView },
     VideoPlayer: player.VideoPlayer,
     videoRenderer: createFakeVideoRenderer(fileStorage),
@@ -68,7 +68,7 @@ export function createPickedFile(content: string, overrides: Partial<PickedFile>
     name: 'picked.csv',
     sizeBytes: bytes.length,
     readBytes: async () => bytes,
-    release: jest.fn(),
+    deleteCopy: jest.fn(),
     ...overrides,
   };
 }

@@ -58,7 +58,7 @@ export function waitForResults() {
 }
 
 export async function readStoredRace({ database }: FakeDevice, raceId = 'race') {
-  const race = await database.read((connection) => getRace(connection, raceId));
+  const race = await database.runQuery((connection) => getRace(connection, raceId));
   if (race === null) throw new Error(`raceId ${raceId} is not stored`);
   return race;
 }

@@ -51,6 +51,6 @@ export async function createTestDatabase(data: Partial<Backup> = {}) {
   const faults = { areWritesFailing: false, areReadsFailing: false };
   const connection = injectFaults(createConnection(sqlite), faults);
   const database = await openDatabase(connection);
-  await database.write((transaction) => mergeBackup(transaction, buildData(data)));
+  await database.runTransaction((transaction) => mergeBackup(transaction, buildData(data)));
   return { sqlite, connection, database, faults };
 }

@@ -4,8 +4,8 @@ import { fitCommonFontSize, fitFontSize } from '@/themes/typography';
 
 import { Text, type TextProps } from './Text';
 
-/** At this share of `size`, two lines are little taller than one. */
-const TWO_LINE_SIZE_SHARE = 0.6;
+/** At this fraction of `size`, two lines are little taller than one. */
+const TWO_LINE_SIZE_RATIO = 0.6;
 
 /** Splits `text` after the space or hyphen nearest to its middle. */
 function splitNearMiddle(text: string): string[] {
@@ -27,7 +27,7 @@ interface FittedTextProps extends TextProps {
 export function FittedText({ size, maxWidth, children, ...props }: FittedTextProps): ReactNode {
   const lines = splitNearMiddle(children);
   const oneLineSize = fitFontSize(children, maxWidth, size);
-  const twoLineSize = fitCommonFontSize(lines, maxWidth, size * TWO_LINE_SIZE_SHARE);
+  const twoLineSize = fitCommonFontSize(lines, maxWidth, size * TWO_LINE_SIZE_RATIO);
   return (
     <Text size={Math.max(oneLineSize, twoLineSize)} {...props}>
       {twoLineSize > oneLineSize ? lines.join('\n') : children}

@@ -15,7 +15,7 @@ const GRADIENTS = [
 ];
 
 export const Glow = memo(function Glow(): ReactNode {
-  const { glowStrength } = useTheme();
+  const { glowOpacity } = useTheme();
   const id = useId();
   return (
     <View aria-hidden style={flexStyles.decoration}>
@@ -28,7 +28,7 @@ export const Glow = memo(function Glow(): ReactNode {
               gradientUnits="userSpaceOnUse"
               {...circle}
             >
-              <Stop offset={0} stopColor={color} stopOpacity={opacity * glowStrength} />
+              <Stop offset={0} stopColor={color} stopOpacity={opacity * glowOpacity} />
               <Stop offset={1} stopColor={color} stopOpacity={0} />
             </RadialGradient>
           ))}

@@ -40,7 +40,7 @@ type BottomEdge = 'screen' | 'footer' | 'tabBar';
 
 function useContentStyle(bottomEdge: BottomEdge): ViewStyle {
   const bottomMargin = useBottomMargin();
-  const clearance = { screen: bottomMargin, footer: 0, tabBar: bottomMargin + TAB_BAR_HEIGHT }[
+  const bottomInset = { screen: bottomMargin, footer: 0, tabBar: bottomMargin + TAB_BAR_HEIGHT }[
     bottomEdge
   ];
   return {
@@ -48,12 +48,12 @@ function useContentStyle(bottomEdge: BottomEdge): ViewStyle {
 
     paddingTop: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: clearance + SPACING.lg,
+    paddingBottom: bottomInset + SPACING.lg,
   };
 }
 
 /** Leaves room for a field's message between the field and the keyboard. */
-const KEYBOARD_CLEARANCE = 72;
+const KEYBOARD_OFFSET = 72;
 
 export function ScreenScroll({
   bottomEdge,
@@ -64,7 +64,7 @@ export function ScreenScroll({
 }): ReactNode {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[useContentStyle(bottomEdge), { gap: SPACING.md }]}
     >

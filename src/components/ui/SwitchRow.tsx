@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/themes/ThemeContext';
 import { Icon, type IconName } from './Icon';
 import { PressableRow } from './ListRow';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
 interface SwitchRowProps {
   label: string;
@@ -28,7 +28,7 @@ export function SwitchRow({
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: DURATION_MS.fast }) },
+      { translateX: withTiming(value ? THUMB_OFFSET : 0, { duration: DURATION_MS.fast }) },
     ],
   }));
   return (

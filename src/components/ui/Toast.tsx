@@ -35,11 +35,11 @@ const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
 export function showToast(content: ToastContent): void {
-  const isBrief = content.tone === 'success' && !content.actions;
+  const isShort = content.tone === 'success' && !content.actions;
   ToastMessage.show({
     type: 'app',
     props: content,
-    visibilityTime: isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
+    visibilityTime: isShort ? SHORT_DURATION_MS : LONG_DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(content.message);
 }

@@ -37,25 +37,25 @@ function getVisibleImages(layers: Layer[], clipMs: number) {
 }
 
 /** A race, a clip that may begin before START or mid-race, and a moment within that clip. */
-const momentArbitrary = fc
+const sampleArbitrary = fc
   .record({
     race: endedRaceArbitrary,
-    raceShare: fc.integer({ min: -100, max: 1200 }),
+    racePermille: fc.integer({ min: -100, max: 1200 }),
     clipMs: fc.nat({ max: 5_000_000 }),
     remainingMs: fc.integer({ min: 1, max: 600_000 }),
     frame: fc.constantFrom(PORTRAIT, { width: 1280, height: 720 }),
   })
-  .map(({ race, raceShare, clipMs, remainingMs, frame }) => {
+  .map(({ race, racePermille, clipMs, remainingMs, frame }) => {
     const [runner] = race.runners;
     const stopMs = Number(runner.finishMs ?? runner.dnfMs);
-    const raceMs = Math.round((stopMs * raceShare) / 1000);
+    const raceMs = Math.round((stopMs * racePermille) / 1000);
     const layers = createTimeline(race, raceMs - clipMs, clipMs + remainingMs, frame);
     return { runner, stopMs, raceMs, frame, layers, images: getVisibleImages(layers, clipMs) };
   });
 
 it('spells the race clock at any moment, and stops at the result', () => {
   fc.assert(
-    fc.property(momentArbitrary, ({ runner, stopMs, raceMs, images }) => {
+    fc.property(sampleArbitrary, ({ runner, stopMs, raceMs, images }) => {
       const tenths = formatTime(Math.floor(Math.max(raceMs, 0) / 100) * 100).slice(0, -1);
       const actual = images.flatMap((image) => (image.kind === 'clock' ? image.text : [])).join('');
       expect(actual).toBe(raceMs < stopMs ? tenths : formatFinalTime(runner.finishMs));
@@ -66,7 +66,7 @@ it('spells the race clock at any moment, and stops at the result', () => {
 
 it('shows the latest four splits at any moment', () => {
   fc.assert(
-    fc.property(momentArbitrary, ({ runner, raceMs, images }) => {
+    fc.property(sampleArbitrary, ({ runner, raceMs, images }) => {
       const expected = runner.splits.filter((split) => split.elapsedMs <= raceMs).slice(-4);
       const actual = images.flatMap((image) =>
         image.kind === 'split' && image.label !== 'Final' ? image.time : [],
@@ -79,7 +79,7 @@ it('shows the latest four splits at any moment', () => {
 
 it('keeps every layer inside a portrait or landscape frame', () => {
   fc.assert(
-    fc.property(momentArbitrary, ({ frame, layers }) => {
+    fc.property(sampleArbitrary, ({ frame, layers }) => {
       const outside = layers.filter(
         ({ x, y, width, height }) =>
           x < 0 || y < 0 || x + width > frame.width || y + height > frame.height,

@@ -2,7 +2,7 @@ import { getItem } from '../collections';
 import { getGoalDifferenceMs, getGoalStatus } from '../pace/projection';
 import { getRunnerNames } from '../race/race';
 import type { Race, Runner } from '../race/types';
-import { getFirstName, shortenUniquely } from '../text';
+import { getFirstName, abbreviateUniquely } from '../text';
 import { spellTime } from './spellTime';
 
 /** With more runners, the calls would queue up behind the race. */
@@ -16,7 +16,7 @@ function spellGoalDifference(differenceMs: number): string {
 /** Returns the call for the runner's last split, such as "Maya, seventy-two point four". */
 export function createAnnouncement(race: Race, runner: Runner): string {
   const split = getItem(runner.splits, runner.splits.length - 1);
-  const name = shortenUniquely(runner.displayName, getRunnerNames(race), getFirstName);
+  const name = abbreviateUniquely(runner.displayName, getRunnerNames(race), getFirstName);
   const parts = [name, spellTime(split.splitMs)];
 
   if (split.isFinal) parts.push(`final time ${spellTime(split.elapsedMs)}`);

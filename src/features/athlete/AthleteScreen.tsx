@@ -13,12 +13,12 @@ import { getAthlete, saveAthletes } from '@/database/athleteRepository';
 import { countAthleteRaces, listRecordProgressions } from '@/database/recordRepository';
 import type { Athlete } from '@/domain/roster/athlete';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useWrite } from '@/hooks/useWrite';
+import { useTransaction } from '@/hooks/useTransaction';
 
 import { AthleteProfile } from './AthleteProfile';
 
 function AthleteActions({ athlete }: { athlete: Athlete }): ReactNode {
-  const write = useWrite();
+  const runTransaction = useTransaction();
   const { getItemActions, deleteDialog } = useItemActions(router.back);
   const [openSheet, setOpenSheet] = useState<'edit' | 'menu' | null>(null);
   const { id, name } = athlete;
@@ -41,7 +41,7 @@ function AthleteActions({ athlete }: { athlete: Athlete }): ReactNode {
         <AthleteFormSheet
           athlete={athlete}
           onSubmit={(details) =>
-            write((connection) => saveAthletes(connection, [{ ...athlete, ...details }]))
+            runTransaction((connection) => saveAthletes(connection, [{ ...athlete, ...details }]))
           }
           onClose={() => setOpenSheet(null)}
         />

@@ -18,7 +18,7 @@ import { assertBackupSize, parseBackup, type Backup } from '@/domain/backup/back
 import { formatCount } from '@/domain/text';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSubmission } from '@/hooks/useSubmission';
-import { useWrite } from '@/hooks/useWrite';
+import { useTransaction } from '@/hooks/useTransaction';
 
 interface BackupComparison {
   backup: Backup;
@@ -36,12 +36,12 @@ function BackupPreview({
 }: PickedContent<BackupComparison>): ReactNode {
   const { backup, newContent } = content;
   const { settingsStore } = useRuntime();
-  const write = useWrite();
+  const runTransaction = useTransaction();
   const { isBusy, errorMessage, submitAction } = useSubmission(() => router.dismissTo('/settings'));
   const hasNewContent = countItems(newContent) + Object.keys(newContent.settings).length > 0;
 
   async function importBackup(): Promise<void> {
-    await write((connection) => mergeBackup(connection, backup));
+    await runTransaction((connection) => mergeBackup(connection, backup));
     await settingsStore.getState().loadSettings();
     showToast({ tone: 'success', message: 'Backup imported' });
   }
@@ -98,7 +98,7 @@ export function BackupImportScreen(): ReactNode {
     const backup = parseBackup(bytes);
     return {
       backup,
-      newContent: await database.read((connection) => getNewContent(connection, backup)),
+      newContent: await database.runQuery((connection) => getNewContent(connection, backup)),
     };
   }
 
@@ -106,7 +106,7 @@ export function BackupImportScreen(): ReactNode {
     <FileImportScreen
       title="Import backup"
       prompt="Choose a file that was made with Export backup."
-      reader={{ assertSize: assertBackupSize, parse: compareBackup }}
+      reader={{ assertSize: assertBackupSize, parseBytes: compareBackup }}
       renderPreview={(picked) => <BackupPreview {...picked} />}
     />
   );

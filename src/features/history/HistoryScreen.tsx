@@ -66,7 +66,7 @@ export function HistoryScreen(): ReactNode {
             label="Search events or runners"
             value={filter.searchText}
             // The races load from storage while the keyboard opens.
-            onFocus={() => ignoreFailure(database.read(preloadSearchKeys))}
+            onFocus={() => ignoreFailure(database.runQuery(preloadSearchKeys))}
             onChangeText={(searchText) => setFilter({ ...filter, searchText })}
           />
           <ChipGroup

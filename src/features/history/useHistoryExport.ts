@@ -8,7 +8,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 export function useHistoryExport(filter: RaceFilter): FileExport {
   const { database } = useRuntime();
   return useFileExport('Bell Lap races', 'csv', async (onProgress) => {
-    const raceIds = await database.read((connection) => listRaceIds(connection, filter));
+    const raceIds = await database.runQuery((connection) => listRaceIds(connection, filter));
     const lines = await mapStoredRaces(database, raceIds, createResultsCsvLines, onProgress);
     return RESULTS_CSV_HEADER + lines.join('');
   });

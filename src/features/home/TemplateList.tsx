@@ -15,7 +15,7 @@ import { saveTemplate } from '@/database/templateRepository';
 import { refreshEntries } from '@/domain/race/runnerEntries';
 import type { Template } from '@/domain/race/types';
 import { useAthletes, useTemplates } from '@/hooks/queries';
-import { useWrite } from '@/hooks/useWrite';
+import { useTransaction } from '@/hooks/useTransaction';
 import { useServices } from '@/services/services';
 
 function RenameTemplateSheet({
@@ -25,12 +25,14 @@ function RenameTemplateSheet({
   template: Template;
   onClose(): void;
 }): ReactNode {
-  const write = useWrite();
+  const runTransaction = useTransaction();
   const { clock } = useServices();
 
   function renameTemplate(name: string): Promise<void> {
     const updatedAt = new Date(clock.getEpochMs()).toISOString();
-    return write((connection) => saveTemplate(connection, { ...template, name, updatedAt }));
+    return runTransaction((connection) =>
+      saveTemplate(connection, { ...template, name, updatedAt }),
+    );
   }
 
   return (

@@ -36,7 +36,7 @@ it('reaches START in two taps, with every setting and runner', async () => {
   await pressButtons('Varsity', 'Start');
 
   expect(getButton('Start clock')).toBeOnTheScreen();
-  expect(await database.read(getActiveRace)).toMatchObject(extractSetup(template));
+  expect(await database.runQuery(getActiveRace)).toMatchObject(extractSetup(template));
 });
 
 it('loads without an archived athlete', async () => {
@@ -54,7 +54,7 @@ it('saves typed runners in order, with the settings', async () => {
 
   await pressButtons('Save as template', 'Save template');
 
-  expect(await database.read(listTemplates)).toMatchObject([
+  expect(await database.runQuery(listTemplates)).toMatchObject([
     { name: '1600 m', coachMode: true, runners: [{ displayName: 'Wren' }, { displayName: 'Ann' }] },
   ]);
 });
@@ -67,7 +67,7 @@ it.each([
 
   await pressButtons('Varsity', 'Remove Guest', 'Save as template', buttonName);
 
-  expect((await database.read(listTemplates)).map(({ runners }) => runners.length)).toEqual(
+  expect((await database.runQuery(listTemplates)).map(({ runners }) => runners.length)).toEqual(
     expectedRunnerCounts,
   );
 });
@@ -99,5 +99,5 @@ it('deletes a template after confirmation', async () => {
 
   await pressButtons('Options for Varsity', 'Delete', 'Delete template');
 
-  expect(await database.read(listTemplates)).toEqual([]);
+  expect(await database.runQuery(listTemplates)).toEqual([]);
 });

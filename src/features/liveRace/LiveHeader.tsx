@@ -42,7 +42,7 @@ function StartAndClock({ race, width }: { race: Race; width: number }): ReactNod
         testID="start-target"
         isEnabled={isReady}
         style={[styles.startButton, isReady && styles.visibleStartButton]}
-        onPress={(monotonicMs) => startRace(monotonicMs) && haptics.play('start')}
+        onPress={(monotonicMs) => startRace(monotonicMs) && haptics.playPattern('start')}
       >
         {isReady && (
           <Text variant="button" size={36} color="onAccent">

@@ -44,7 +44,7 @@ it('vibrates for each accepted tap and not for a double tap', async () => {
 
   await tapLaps(device, 'Maya Okafor', [60_000, 200, 60_000]);
 
-  expect(device.haptics.play.mock.calls).toEqual([['split'], ['finish']]);
+  expect(device.haptics.playPattern.mock.calls).toEqual([['split'], ['finish']]);
 });
 
 it('says nothing with voice calling off', async () => {
@@ -52,7 +52,7 @@ it('says nothing with voice calling off', async () => {
 
   await tapLaps(device, 'Maya Okafor', [60_000]);
 
-  expect(device.speech.speak).not.toHaveBeenCalled();
+  expect(device.speech.speakText).not.toHaveBeenCalled();
 });
 
 describe('Stop', () => {

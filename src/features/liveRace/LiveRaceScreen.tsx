@@ -37,7 +37,7 @@ function LiveRace({ race }: { race: Race }): ReactNode {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useRaceEnd(race);
   useEffect(() => {
-    if (race.voiceOn) speech.prepare();
+    if (race.voiceOn) speech.startEngine();
   }, [race.voiceOn, speech]);
 
   const paddingBottom = Math.max(insets.bottom, SCREEN_PADDING);

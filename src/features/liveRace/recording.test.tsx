@@ -20,13 +20,13 @@ import {
 import { getButton, pressButtons, queryButton } from '@test/support/user';
 
 import { HOLD_MS } from './touch/tapTracker';
-import { RECORDING_TAIL_MS } from './useRaceEnd';
+import { RECORDING_STOP_DELAY_MS } from './useRaceEnd';
 
 async function readClips(device: FakeDevice) {
   return listClips(await readStoredRace(device));
 }
 
-/** Calls `record` at 0:10 on the race clock, and returns at 0:30. */
+/** Calls `recordClip` at 0:10 on the race clock, and returns at 0:30. */
 async function launchRecording() {
   const device = await launchRunningRace();
   await advanceClock(device, 10_000);
@@ -122,7 +122,7 @@ describe('when the race ends', () => {
   it('records five more seconds, then opens Results with the clip', async () => {
     await finishWhileRecording();
 
-    await runTimers(RECORDING_TAIL_MS - 500);
+    await runTimers(RECORDING_STOP_DELAY_MS - 500);
     expect(getButton('End clip')).toBeOnTheScreen();
 
     await runTimers(500);
@@ -143,7 +143,7 @@ describe('when the race ends', () => {
     const device = await finishWhileRecording();
 
     await touchTarget(device, 'card-1', 1000, HOLD_MS);
-    await runTimers(RECORDING_TAIL_MS);
+    await runTimers(RECORDING_STOP_DELAY_MS);
 
     expect(getButton('End clip')).toBeOnTheScreen();
   });
@@ -184,7 +184,7 @@ describe('an interruption keeps the clip', () => {
   it('when the camera rejects and leaves a playable file', async () => {
     const device = await launchRecording();
 
-    device.camera.leaveFile({ isPlayable: true });
+    device.camera.createOrphanedFile({ isPlayable: true });
     device.camera.rejectRecording();
     await runTimers();
 
@@ -194,7 +194,7 @@ describe('an interruption keeps the clip', () => {
   it('after a kill', async () => {
     const device = await launchRecording();
 
-    device.camera.leaveFile({ isPlayable: true });
+    device.camera.createOrphanedFile({ isPlayable: true });
     await relaunchApp(device, 5000);
 
     expect(screen.getByText(/has been recovered/)).toBeOnTheScreen();
@@ -205,7 +205,7 @@ describe('an interruption keeps the clip', () => {
 it('deletes an unplayable file after a kill', async () => {
   const device = await launchRecording();
 
-  device.camera.leaveFile({ isPlayable: false });
+  device.camera.createOrphanedFile({ isPlayable: false });
   await relaunchApp(device);
 
   expect(device.fileStorage.files.size).toBe(0);

@@ -5,7 +5,7 @@ import { hasEnded } from '@/domain/race/race';
 import type { Race } from '@/domain/race/types';
 import { useRecordingStore } from '@/hooks/useRuntime';
 
-export const RECORDING_TAIL_MS = 5000;
+export const RECORDING_STOP_DELAY_MS = 5000;
 /** Keeps the second half of a double tap on the last FINISH from pressing a button on Results. */
 export const RESULTS_DELAY_MS = 400;
 
@@ -21,7 +21,7 @@ export function useRaceEnd(race: Race): void {
         ? setTimeout(() => router.replace(`/results/${race.id}`), RESULTS_DELAY_MS)
         : setTimeout(
             () => stopRecording('requested'),
-            status === 'recording' ? RECORDING_TAIL_MS : 0,
+            status === 'recording' ? RECORDING_STOP_DELAY_MS : 0,
           );
     return () => clearTimeout(timer);
   }, [isEnded, status, race.id, stopRecording]);

@@ -43,9 +43,12 @@ export function useRunnerActions(runnerId: string): RunnerActions {
     if (!recordTap(runnerId, { kind, elapsedMs })) return;
     const race = getCurrentRace();
     const runner = getRunner(race, runnerId);
-    haptics.play(runner.status === 'finished' ? 'finish' : 'split');
+    haptics.playPattern(runner.status === 'finished' ? 'finish' : 'split');
     if (race.voiceOn)
-      speech.speak(createAnnouncement(race, runner), settingsStore.getState().settings.speechRate);
+      speech.speakText(
+        createAnnouncement(race, runner),
+        settingsStore.getState().settings.speechRate,
+      );
   }
 
   function undoWithToast(monotonicMs: number): () => void {
@@ -71,7 +74,7 @@ export function useRunnerActions(runnerId: string): RunnerActions {
     }
 
     undoLastTap(runnerId);
-    haptics.play('undo');
+    haptics.playPattern('undo');
     showToast({ message: describeUndo(runner, removedTap), actions });
     return restoreTap;
   }

@@ -16,7 +16,7 @@ import { useItemActions } from '@/components/useItemActions';
 import { readArchive, type Archive, type ItemKind } from '@/database/archiveRepository';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useItemWrites, type StoredItem } from '@/hooks/useItemWrites';
-import { showWriteError } from '@/hooks/useWrite';
+import { showWriteError } from '@/hooks/useTransaction';
 
 interface ArchivedItem extends StoredItem {
   row: ListRowProps;

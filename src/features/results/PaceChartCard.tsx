@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { getRunnerNames } from '@/domain/race/race';
 import type { Race } from '@/domain/race/types';
 import { createPaceSeries, type PaceSeries } from '@/domain/results/paceSeries';
-import { getFirstName, shortenUniquely } from '@/domain/text';
+import { getFirstName, abbreviateUniquely } from '@/domain/text';
 import { useSettings } from '@/hooks/useRuntime';
 import type { Theme } from '@/themes/colors';
 import { SPACING } from '@/themes/metrics';
@@ -55,7 +55,7 @@ export function PaceChartCard({ race }: { race: Race }): ReactNode {
           {series.lines.map(({ runner }) => (
             <Chip
               key={runner.id}
-              label={shortenUniquely(runner.displayName, getRunnerNames(race), getFirstName)}
+              label={abbreviateUniquely(runner.displayName, getRunnerNames(race), getFirstName)}
               isSelected={runner.id === selectedId}
               leading={
                 <View style={[styles.dot, { backgroundColor: getLineColor(theme, runner.lane) }]} />

@@ -7,7 +7,7 @@ import { MenuSheet } from '@/components/ui/MenuSheet';
 import { useItemActions } from '@/components/useItemActions';
 import { hasCorrections } from '@/domain/race/corrections';
 import type { Race } from '@/domain/race/types';
-import { useUpdateRace } from '@/hooks/useWrite';
+import { useUpdateRace } from '@/hooks/useTransaction';
 
 import { REVERT_ACTION, RevertDialog } from './corrections/RevertDialog';
 

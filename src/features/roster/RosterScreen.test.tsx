@@ -17,7 +17,7 @@ function launchRoster() {
   });
 }
 
-it('adds an athlete with a tidied name and a bib that stays text', async () => {
+it('adds an athlete with a normalized name and a bib that stays text', async () => {
   const { database } = await launchApp('/roster');
   await pressButtons('Add athlete');
 
@@ -25,7 +25,7 @@ it('adds an athlete with a tidied name and a bib that stays text', async () => {
   await fillField('Bib number', '007');
   await pressButtons('Save');
 
-  expect(await database.read(listAthletes)).toMatchObject([
+  expect(await database.runQuery(listAthletes)).toMatchObject([
     { name: 'Ivy Chen', team: null, bibNumber: '007' },
   ]);
 });

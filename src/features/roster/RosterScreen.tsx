@@ -22,7 +22,7 @@ import {
 } from '@/domain/roster/athlete';
 import { formatCount } from '@/domain/text';
 import { useAthletes } from '@/hooks/queries';
-import { useWrite } from '@/hooks/useWrite';
+import { useTransaction } from '@/hooks/useTransaction';
 import { useServices } from '@/services/services';
 
 import { SampleFile } from './SampleFile';
@@ -67,13 +67,13 @@ function AthleteList({ athletes }: { athletes: Athlete[] }): ReactNode {
 
 export function RosterScreen(): ReactNode {
   const query = useAthletes();
-  const write = useWrite();
+  const runTransaction = useTransaction();
   const { clock, createId } = useServices();
   const [isAdding, setIsAdding] = useState(false);
   const athletes = query.data?.filter((athlete) => !athlete.archived) ?? [];
 
   async function addAthlete(details: AthleteDetails): Promise<void> {
-    await write((connection) =>
+    await runTransaction((connection) =>
       saveAthletes(connection, [createAthlete(details, clock.getEpochMs(), createId())]),
     );
     showToast({ tone: 'success', message: `Added ${details.name}` });

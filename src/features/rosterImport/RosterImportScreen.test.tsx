@@ -46,7 +46,7 @@ it('refuses 501 rows and leaves the roster unchanged', async () => {
   const { database } = await pickRosterFile(createRosterFile(501));
 
   expect(screen.getByText(/the limit is 500/)).toBeOnTheScreen();
-  expect(await database.read(listAthletes)).toEqual([]);
+  expect(await database.runQuery(listAthletes)).toEqual([]);
 });
 
 it('refuses a 50 MB file without reading it', async () => {
@@ -79,5 +79,5 @@ it('imports no row when the write fails', async () => {
   await pressButtons('Import 3 athletes');
 
   expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
-  expect(await database.read(listAthletes)).toEqual([]);
+  expect(await database.runQuery(listAthletes)).toEqual([]);
 });

@@ -16,7 +16,8 @@ export function RosterImportScreen(): ReactNode {
       prompt="Choose a CSV file with a name column. Team and bib are optional."
       reader={{
         assertSize: assertRosterSize,
-        parse: async (bytes) => createImportPreview(bytes, await database.read(listAthletes)),
+        parseBytes: async (bytes) =>
+          createImportPreview(bytes, await database.runQuery(listAthletes)),
       }}
       renderPreview={(picked) => <RosterPreview {...picked} />}
     />

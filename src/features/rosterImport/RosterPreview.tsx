@@ -21,7 +21,7 @@ import { createAthlete } from '@/domain/roster/athlete';
 import type { ExcludedRow, ImportPreview } from '@/domain/roster/importPreview';
 import { formatCount, MAX_NAME_LENGTH, truncateText } from '@/domain/text';
 import { useSubmission } from '@/hooks/useSubmission';
-import { useWrite } from '@/hooks/useWrite';
+import { useTransaction } from '@/hooks/useTransaction';
 import { useServices } from '@/services/services';
 
 /** The list renders one card at a time, so 500 rows open as quickly as a few. */
@@ -84,7 +84,7 @@ export function RosterPreview({
 }: PickedContent<ImportPreview>): ReactNode {
   const { validRows, rejectedRows, skippedRows } = preview;
   const { clock, createId } = useServices();
-  const write = useWrite();
+  const runTransaction = useTransaction();
   const { isBusy, errorMessage, submitAction } = useSubmission(() => router.dismissTo('/roster'));
   const athleteCount = formatCount(validRows.length, 'athlete');
 
@@ -92,7 +92,7 @@ export function RosterPreview({
     const athletes = validRows.map((row) =>
       createAthlete(row.details, clock.getEpochMs(), createId()),
     );
-    await write((connection) => saveAthletes(connection, athletes));
+    await runTransaction((connection) => saveAthletes(connection, athletes));
     showToast({ tone: 'success', message: `Imported ${athleteCount}` });
   }
 

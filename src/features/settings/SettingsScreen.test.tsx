@@ -47,7 +47,7 @@ it('speaks a sample at the chosen rate', async () => {
 
   await selectOption('Slow');
 
-  expect(speech.speak).toHaveBeenCalledWith('Maya, seventy-two point four', 0.8);
+  expect(speech.speakText).toHaveBeenCalledWith('Maya, seventy-two point four', 0.8);
 });
 
 it('calls splits at the stored rate', async () => {
@@ -58,7 +58,7 @@ it('calls splits at the stored rate', async () => {
 
   await tapLaps(device, 'Maya Okafor', [60_000]);
 
-  expect(device.speech.speak).toHaveBeenCalledWith(expect.any(String), 1.3);
+  expect(device.speech.speakText).toHaveBeenCalledWith(expect.any(String), 1.3);
 });
 
 it('keeps the old value and says so when saving fails', async () => {

@@ -10,7 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { PaceUnit, Settings } from '@/domain/settings';
 import { useRuntime, useSettings } from '@/hooks/useRuntime';
-import { showWriteError } from '@/hooks/useWrite';
+import { showWriteError } from '@/hooks/useTransaction';
 import { useServices } from '@/services/services';
 
 import { ChoiceRow } from './ChoiceRow';
@@ -40,8 +40,8 @@ export function SettingsScreen(): ReactNode {
   }
 
   function speakSample(speechRate: number): void {
-    speech.stop();
-    speech.speak(SPEECH_SAMPLE, speechRate);
+    speech.stopSpeaking();
+    speech.speakText(SPEECH_SAMPLE, speechRate);
   }
 
   function changeSpeechRate(speechRate: number): void {

@@ -23,22 +23,22 @@ export function RosterSheet({ runners, onChange, onClose }: RosterSheetProps): R
 
   function renderAthlete(athlete: Athlete): ReactElement {
     const index = runners.findIndex((runner) => runner.athleteId === athlete.id);
-    const isPicked = index !== -1;
+    const isSelected = index !== -1;
     const others = runners.filter((runner) => runner.athleteId !== athlete.id);
     return (
       <PressableRow
         {...getAthleteRowProps(athlete)}
         role="checkbox"
-        aria-checked={isPicked}
-        disabled={isFull && !isPicked}
+        aria-checked={isSelected}
+        disabled={isFull && !isSelected}
         trailing={
-          isPicked ? (
+          isSelected ? (
             <LaneBadge lane={index + 1} size={28} />
           ) : (
             <Icon name="add-circle-outline" size={28} color="textMuted" />
           )
         }
-        onPress={() => onChange(isPicked ? others : [...runners, createAthleteEntry(athlete)])}
+        onPress={() => onChange(isSelected ? others : [...runners, createAthleteEntry(athlete)])}
       />
     );
   }

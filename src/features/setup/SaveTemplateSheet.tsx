@@ -5,7 +5,7 @@ import { showToast } from '@/components/ui/Toast';
 import { saveTemplate } from '@/database/templateRepository';
 import { getDefaultEventName } from '@/domain/course/describeCourse';
 import type { RaceSetup, Template } from '@/domain/race/types';
-import { useWrite } from '@/hooks/useWrite';
+import { useTransaction } from '@/hooks/useTransaction';
 import { useServices } from '@/services/services';
 
 interface SaveTemplateSheetProps {
@@ -23,7 +23,7 @@ export function SaveTemplateSheet({
   onClose,
 }: SaveTemplateSheetProps): ReactNode {
   const { clock, createId } = useServices();
-  const write = useWrite();
+  const runTransaction = useTransaction();
 
   function createSaveAction(label: string, templateId?: string): NameAction {
     async function onSubmit(name: string): Promise<void> {
@@ -35,7 +35,7 @@ export function SaveTemplateSheet({
         archived: false,
         updatedAt,
       };
-      await write((connection) => saveTemplate(connection, savedTemplate));
+      await runTransaction((connection) => saveTemplate(connection, savedTemplate));
       onSaved(savedTemplate);
       showToast({ tone: 'success', message: `Saved ${name} to the Race tab` });
     }

@@ -71,7 +71,7 @@ export function SetupForm({
     }
   }
 
-  function adoptSavedTemplate(savedTemplate: Template): void {
+  function applySavedTemplate(savedTemplate: Template): void {
     setTemplate(savedTemplate);
     setStatus('clean');
   }
@@ -125,7 +125,7 @@ export function SetupForm({
         <SaveTemplateSheet
           setup={setupToSave}
           template={template}
-          onSaved={adoptSavedTemplate}
+          onSaved={applySavedTemplate}
           onClose={() => setSetupToSave(null)}
         />
       )}

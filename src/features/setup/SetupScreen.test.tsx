@@ -20,7 +20,7 @@ const athlete = buildAthlete('Maya Okafor');
 async function startWithRunner(device: FakeDevice, name = 'Ivy') {
   await fillField('Runner name', name);
   await pressButtons('Start');
-  return device.database.read(getActiveRace);
+  return device.database.runQuery(getActiveRace);
 }
 
 it('starts an outdoor 1600 m from a name alone', async () => {

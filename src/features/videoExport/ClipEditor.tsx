@@ -12,7 +12,7 @@ import { ScreenFooter, ScreenToolbar } from '@/components/ui/Screen';
 import { FieldError } from '@/components/ui/TextField';
 import { createOverlayTimeline } from '@/domain/overlay/timeline';
 import { getClipDirectory, removeClip } from '@/domain/race/clips';
-import { showWriteError, useUpdateRace } from '@/hooks/useWrite';
+import { showWriteError, useUpdateRace } from '@/hooks/useTransaction';
 import { useServices } from '@/services/services';
 
 import { ClipPreview } from './ClipPreview';

@@ -45,16 +45,16 @@ export function ClipPreview({
 
   function seekTo(timeMs: number): void {
     setClipMs(timeMs);
-    playerRef.current?.seek(timeMs);
+    playerRef.current?.seekTo(timeMs);
   }
 
   function startPlayback(): void {
     if (clipMs >= durationMs - END_TOLERANCE_MS) seekTo(0);
-    playerRef.current?.play();
+    playerRef.current?.startPlayback();
   }
 
   function pausePlayback(): void {
-    playerRef.current?.pause();
+    playerRef.current?.pausePlayback();
   }
 
   return (

@@ -6,7 +6,7 @@ import { flexStyles, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { shiftClip, updateClip } from '@/domain/race/clips';
 import { formatDifference } from '@/domain/time/formatTime';
-import { showWriteError, useUpdateRace } from '@/hooks/useWrite';
+import { showWriteError, useUpdateRace } from '@/hooks/useTransaction';
 
 import type { ClipSelection } from './clipSelection';
 

@@ -71,7 +71,7 @@ it('moves the picture and the overlay with the scrubber', async () => {
 
   fireEvent(screen.getByLabelText('Position'), 'valueChange', 72_500);
 
-  expect(player.seek).toHaveBeenCalledWith(72_500);
+  expect(player.seekTo).toHaveBeenCalledWith(72_500);
   expect(getOverlay()).toHaveTextContent(/^MAYA OKAFOR.*1:10\.5400 m1:06\.00$/);
 });
 

@@ -6,7 +6,7 @@ import { getImageKey, type Layer } from '@/domain/overlay/layer';
 import { getClipDirectory, updateClip } from '@/domain/race/clips';
 import { createRaceFileName } from '@/domain/results/fileName';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { useUpdateRace } from '@/hooks/useWrite';
+import { useUpdateRace } from '@/hooks/useTransaction';
 import { useServices } from '@/services/services';
 import type { RenderRequest } from '@/services/video';
 
@@ -26,7 +26,7 @@ interface VideoExport {
 const OUTPUT_BYTES_PER_MS = 2000;
 const RESERVED_BYTES = 50_000_000;
 /** The part of the progress bar that drawing the overlay's images takes. */
-const CAPTURE_SHARE = 0.15;
+const CAPTURE_RATIO = 0.15;
 const RENDER_ERROR_MESSAGE =
   'The video couldn’t be made. Keep the app open while it renders, and try again.';
 
@@ -43,7 +43,7 @@ export function useVideoExport(
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function assertEnoughStorage(): void {
+  function assertFreeStorage(): void {
     const missingBytes =
       clip.durationMs * OUTPUT_BYTES_PER_MS + RESERVED_BYTES - fileStorage.getAvailableBytes();
     if (missingBytes > 0) {
@@ -68,11 +68,11 @@ export function useVideoExport(
         const uri = imageUris.get(getImageKey(image)) ?? (await capturePng(request));
         imageUris.set(getImageKey(image), uri);
         renderLayers.push({ ...placement, uri });
-        setProgress((CAPTURE_SHARE * renderLayers.length) / layers.length);
+        setProgress((CAPTURE_RATIO * renderLayers.length) / layers.length);
       }
-      await videoRenderer.render(
+      await videoRenderer.renderVideo(
         { sourceUri: fileStorage.getDocumentUri(clip.filePath), outputUri, layers: renderLayers },
-        (renderProgress) => setProgress(CAPTURE_SHARE + (1 - CAPTURE_SHARE) * renderProgress),
+        (renderProgress) => setProgress(CAPTURE_RATIO + (1 - CAPTURE_RATIO) * renderProgress),
         signal,
       );
     } catch (error) {
@@ -95,7 +95,7 @@ export function useVideoExport(
     if (clip.exportedPath !== null)
       fileStorage.deleteFile(fileStorage.getDocumentUri(clip.exportedPath));
     fileStorage.deleteFile(outputUri);
-    assertEnoughStorage();
+    assertFreeStorage();
 
     await renderVideo(outputUri, controller.signal);
     await updateRace((stored) =>

@@ -29,16 +29,16 @@ it.each([
 it('resolves a recording to its URI', async () => {
   jest.spyOn(CameraView.prototype, 'recordAsync').mockResolvedValue({ uri: 'file:///take.mov' });
 
-  expect(await mountRecorder().record()).toBe('file:///take.mov');
+  expect(await mountRecorder().recordClip()).toBe('file:///take.mov');
 });
 
 it('rejects a recording without a result', async () => {
   jest.spyOn(CameraView.prototype, 'recordAsync').mockResolvedValue(undefined);
 
-  await expect(mountRecorder().record()).rejects.toThrow('without a file');
+  await expect(mountRecorder().recordClip()).rejects.toThrow('without a file');
 });
 
-describe('a leftover file', () => {
+describe('an orphaned file', () => {
   const file = new File(Paths.cache, 'Camera', 'take.mov');
   beforeAll(() => {
     new Directory(Paths.cache, 'Camera').create();

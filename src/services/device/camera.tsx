@@ -10,13 +10,13 @@ const VIDEO_BITS_PER_SECOND = 8_000_000;
 
 function createRecorder(view: CameraView): Recorder {
   return {
-    async record() {
+    async recordClip() {
       // iOS ignores `videoBitrate` unless a codec is given.
       const recording = await view.recordAsync({ codec: 'avc1' });
       if (!recording) throw new Error('recordAsync resolved without a file');
       return recording.uri;
     },
-    stop: () => view.stopRecording(),
+    stopRecording: () => view.stopRecording(),
   };
 }
 

@@ -14,7 +14,7 @@ jest.mock('expo-haptics', () => ({
 }));
 
 it('speaks English at the given rate, in the same call', () => {
-  deviceSpeech.speak('Maya', 1.15);
+  deviceSpeech.speakText('Maya', 1.15);
 
   expect(Speech.speak).toHaveBeenCalledWith('Maya', { language: 'en', rate: 1.15 });
 });
@@ -24,17 +24,17 @@ it('hides a speech error from the tap', () => {
     throw new Error('No speech engine');
   });
 
-  expect(() => deviceSpeech.speak('Maya', 1)).not.toThrow();
+  expect(() => deviceSpeech.speakText('Maya', 1)).not.toThrow();
 });
 
 it('starts the speech engine by listing voices', () => {
-  deviceSpeech.prepare();
+  deviceSpeech.startEngine();
 
   expect(Speech.getAvailableVoicesAsync).toHaveBeenCalled();
 });
 
 it('plays a medium impact for a split', () => {
-  deviceHaptics.play('split');
+  deviceHaptics.playPattern('split');
 
   expect(Haptics.impactAsync).toHaveBeenCalledWith('medium');
 });

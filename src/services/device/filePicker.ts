@@ -16,7 +16,7 @@ export const deviceFilePicker: FilePicker = {
       name: asset.name,
       sizeBytes: file.size,
       readBytes: () => file.bytes(),
-      release: () => deviceFileStorage.deleteFile(asset.uri),
+      deleteCopy: () => deviceFileStorage.deleteFile(asset.uri),
     };
   },
 };

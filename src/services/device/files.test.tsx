@@ -68,8 +68,8 @@ describe('file picker', () => {
     expect(await pickCacheFile()).toMatchObject({ name: 'roster.csv', sizeBytes: 4 });
   });
 
-  it('deletes the copy on release', async () => {
-    (await pickCacheFile())?.release();
+  it('deletes its copy', async () => {
+    (await pickCacheFile())?.deleteCopy();
 
     expect(new File(Paths.cache, 'copy').exists).toBe(false);
   });

@@ -16,5 +16,5 @@ const PATTERNS: Record<HapticPattern, () => Promise<void>> = {
 };
 
 export const deviceHaptics: Haptics = {
-  play: (pattern) => ignoreFailure(PATTERNS[pattern]()),
+  playPattern: (pattern) => ignoreFailure(PATTERNS[pattern]()),
 };

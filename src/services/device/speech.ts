@@ -10,7 +10,7 @@ async function queueSpeech(text: string, rate: number): Promise<void> {
 
 export const deviceSpeech: Speech = {
   // Android starts its engine on the first call of any kind.
-  prepare: () => ignoreFailure(getAvailableVoicesAsync()),
-  speak: (text, rate) => ignoreFailure(queueSpeech(text, rate)),
-  stop: () => ignoreFailure(stop()),
+  startEngine: () => ignoreFailure(getAvailableVoicesAsync()),
+  speakText: (text, rate) => ignoreFailure(queueSpeech(text, rate)),
+  stopSpeaking: () => ignoreFailure(stop()),
 };

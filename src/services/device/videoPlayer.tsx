@@ -16,9 +16,9 @@ function configurePlayer(player: VideoPlayer): void {
 
 function createControls(player: VideoPlayer): PlayerControls {
   return {
-    play: () => player.play(),
-    pause: () => player.pause(),
-    seek(clipMs) {
+    startPlayback: () => player.play(),
+    pausePlayback: () => player.pause(),
+    seekTo(clipMs) {
       player.currentTime = clipMs / SECOND_MS;
     },
   };

@@ -8,17 +8,17 @@ jest.useFakeTimers();
 
 const REQUEST = { sourceUri: 'file:///clip.mov', outputUri: 'file:///export.mp4', layers: [] };
 
-/** A native module whose render takes a second, and is rejected by `cancel`. */
+/** A native module whose render takes a second, and is rejected by `cancelRender`. */
 function installNativeModule() {
   let rejectRender: (error: Error) => void;
   const nativeModule = {
-    render: () =>
+    renderVideo: () =>
       new Promise((resolve, reject) => {
         rejectRender = reject;
         setTimeout(resolve, 1000);
       }),
     getProgress: async () => 0.4,
-    cancel: async () => rejectRender(new Error('The export was cancelled')),
+    cancelRender: async () => rejectRender(new Error('The export was cancelled')),
     restoreSilentSwitch: jest.fn(),
   };
   jest.mocked(requireNativeModule).mockReturnValue(nativeModule);
@@ -34,7 +34,7 @@ it('polls progress until the render ends', async () => {
   const onProgress = jest.fn();
 
   await Promise.all([
-    deviceVideoRenderer.render(REQUEST, onProgress, new AbortController().signal),
+    deviceVideoRenderer.renderVideo(REQUEST, onProgress, new AbortController().signal),
     jest.advanceTimersByTimeAsync(1000),
   ]);
 
@@ -45,7 +45,7 @@ it('polls progress until the render ends', async () => {
 it('cancels the native export on abort', async () => {
   installNativeModule();
   const controller = new AbortController();
-  const rendering = deviceVideoRenderer.render(REQUEST, jest.fn(), controller.signal);
+  const rendering = deviceVideoRenderer.renderVideo(REQUEST, jest.fn(), controller.signal);
 
   controller.abort();
 

@@ -7,9 +7,9 @@ import type { AudioSession, RenderRequest, VideoInfo, VideoRenderer } from '../v
 /** The functions of `modules/video-renderer`. The last two exist on iOS only. */
 interface NativeVideoRenderer {
   readVideoInfo(uri: string): Promise<VideoInfo>;
-  render(sourceUri: string, outputUri: string, layers: RenderRequest['layers']): Promise<void>;
+  renderVideo(sourceUri: string, outputUri: string, layers: RenderRequest['layers']): Promise<void>;
   getProgress(): Promise<number>;
-  cancel(): Promise<void>;
+  cancelRender(): Promise<void>;
   allowHapticsWhileRecording(): Promise<void>;
   restoreSilentSwitch(): Promise<void>;
 }
@@ -24,16 +24,16 @@ function loadModule(): NativeVideoRenderer {
 export const deviceVideoRenderer: VideoRenderer = {
   readVideoInfo: async (uri) => loadModule().readVideoInfo(uri),
 
-  async render({ sourceUri, outputUri, layers }, onProgress, signal) {
+  async renderVideo({ sourceUri, outputUri, layers }, onProgress, signal) {
     const nativeModule = loadModule();
     // Cancelling on every poll also reaches an export that had not begun when `signal` aborted.
     const pollTimer = setInterval(() => {
       ignoreFailure(
-        signal.aborted ? nativeModule.cancel() : nativeModule.getProgress().then(onProgress),
+        signal.aborted ? nativeModule.cancelRender() : nativeModule.getProgress().then(onProgress),
       );
     }, POLL_INTERVAL_MS);
     try {
-      await nativeModule.render(sourceUri, outputUri, layers);
+      await nativeModule.renderVideo(sourceUri, outputUri, layers);
     } finally {
       clearInterval(pollTimer);
     }

@@ -9,7 +9,7 @@ import type { ColorName } from '@/themes/colors';
 import { useTheme } from '@/themes/ThemeContext';
 import { fitFontSize } from '@/themes/typography';
 
-import { isRunnerDone, type CardProps } from './cardContent';
+import { hasRunnerEnded, type CardProps } from './cardContent';
 import { TapButton } from '../touch/TapButton';
 
 export const SPLIT_COLORS: Record<RunnerStatus, { fill: ColorName; text: ColorName }> = {
@@ -21,7 +21,7 @@ export const SPLIT_COLORS: Record<RunnerStatus, { fill: ColorName; text: ColorNa
 
 /** The SPLIT button shows the result once the runner is done. */
 export function getSplitText(runner: Runner): string {
-  return isRunnerDone(runner) ? formatFinalTime(runner.finishMs) : 'SPLIT';
+  return hasRunnerEnded(runner) ? formatFinalTime(runner.finishMs) : 'SPLIT';
 }
 
 interface CardButtonProps {

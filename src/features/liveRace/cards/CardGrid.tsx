@@ -5,7 +5,7 @@ import { splitIntoChunks } from '@/domain/collections';
 import type { Course } from '@/domain/course/course';
 import { getRunnerNames } from '@/domain/race/race';
 import type { Race, Runner } from '@/domain/race/types';
-import { abbreviateName, shortenUniquely } from '@/domain/text';
+import { abbreviateName, abbreviateUniquely } from '@/domain/text';
 
 import type { CardVariant, LiveLayout } from '../liveLayout';
 import { useRunnerActions } from '../useRunnerActions';
@@ -55,7 +55,7 @@ export function CardGrid({ race, layout }: { race: Race; layout: LiveLayout }): 
               key={runner.id}
               course={course}
               runner={runner}
-              shortName={shortenUniquely(runner.displayName, names, abbreviateName)}
+              shortName={abbreviateUniquely(runner.displayName, names, abbreviateName)}
               variant={layout.variant}
               finishEdge={columnIndex === 0 ? 'left' : 'right'}
               width={layout.cardWidth}

@@ -12,7 +12,7 @@ import { fitFontSize } from '@/themes/typography';
 
 import { UNDO_ACTION } from './CardBody';
 import { FinishButton, getSplitText, SPLIT_COLORS } from './CardButtons';
-import { describeCard, isRunnerDone, type CardProps } from './cardContent';
+import { describeCard, hasRunnerEnded, type CardProps } from './cardContent';
 import { CardFrame } from './CardFrame';
 import { RunnerClock } from './RunnerClock';
 import { ShortProjection } from './ShortProjection';
@@ -119,7 +119,7 @@ export function CoachCard({ shortName, finishEdge, ...card }: CoachCardProps): R
           isEnabled={runner.status === 'running'}
           style={{
             flexDirection: 'row',
-            justifyContent: isRunnerDone(runner) ? 'center' : 'space-between',
+            justifyContent: hasRunnerEnded(runner) ? 'center' : 'space-between',
             height: Math.max(24, height * 0.22, height - 150 * scale),
             paddingHorizontal: 7 * scale,
             backgroundColor: colors[stripColors.fill],

@@ -49,7 +49,7 @@ const TRENDS: Record<PaceChange, CardStatus> = {
   slower: { text: 'Slower', icon: 'trending-down', tone: 'warning' },
 };
 
-export function isRunnerDone(runner: Runner): boolean {
+export function hasRunnerEnded(runner: Runner): boolean {
   return runner.status === 'finished' || runner.status === 'dnf';
 }
 
@@ -62,7 +62,7 @@ function getStatus(course: Course, runner: Runner): CardStatus | null {
       tone: CLASSIFICATION_TONES[classification],
     };
   }
-  if (isRunnerDone(runner)) return null;
+  if (hasRunnerEnded(runner)) return null;
   if (isOnBellLap(course, runner))
     return { text: 'Bell lap', icon: 'notifications', tone: 'accent' };
   const trend = getTrend(course, runner);
@@ -76,7 +76,7 @@ function formatOptionalTime(timeMs: number | null): string {
 export function getCardContent(course: Course, runner: Runner): CardContent {
   const { totalLaps } = course;
   const { splits } = runner;
-  const hasProjection = totalLaps !== null && !isRunnerDone(runner);
+  const hasProjection = totalLaps !== null && !hasRunnerEnded(runner);
   return {
     lapCount: totalLaps === null ? String(splits.length) : `${splits.length}/${totalLaps}`,
     lastSplit: formatOptionalTime(splits.at(-1)?.splitMs ?? null),

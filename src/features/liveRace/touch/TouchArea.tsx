@@ -57,7 +57,7 @@ export function TargetView({ target, hitMargin = 0, ...props }: TargetViewProps)
     const view = viewRef.current;
     if (view === null) return;
     return registry.addSource({
-      measure: async () => expandRectangle(await measureView(view), hitMargin),
+      measureRectangle: async () => expandRectangle(await measureView(view), hitMargin),
       getTarget: () => getTarget(),
     });
   }, [registry, measureView, hitMargin]);

@@ -3,7 +3,7 @@ import { containsPoint, type Point, type Rectangle } from '@/domain/geometry';
 import type { TouchTarget } from './tapTracker';
 
 export interface TargetSource {
-  measure(): Promise<Rectangle>;
+  measureRectangle(): Promise<Rectangle>;
   /** Returns null while the target is disabled. */
   getTarget(): TouchTarget | null;
 }
@@ -21,7 +21,7 @@ export function createTargetRegistry(): TargetRegistry {
   const rectangles = new Map<TargetSource, Rectangle | null>();
 
   async function measureSource(source: TargetSource): Promise<void> {
-    const rectangle = await source.measure();
+    const rectangle = await source.measureRectangle();
     if (rectangles.has(source)) rectangles.set(source, rectangle);
   }
 

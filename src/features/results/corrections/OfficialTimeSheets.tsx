@@ -31,8 +31,8 @@ export function OfficialTimeSheet({
   onStep,
   onClose,
 }: StepProps): ReactNode {
-  const [isFinishUnseen, setIsFinishUnseen] = useState(false);
-  const timedFinishMs = isFinishUnseen ? null : runner.finishMs;
+  const [isFinishUntimed, setIsFinishUntimed] = useState(false);
+  const timedFinishMs = isFinishUntimed ? null : runner.finishMs;
 
   function describeEffect(officialMs: number): string {
     if (timedFinishMs === null) return `${formatTime(officialMs)} becomes the finish.`;
@@ -43,7 +43,7 @@ export function OfficialTimeSheet({
   async function saveOfficialTime(officialMs: number): Promise<void> {
     const applyOfficialTime = (stored: Race): Race =>
       setOfficialTime(
-        isFinishUnseen ? correctToDnf(stored, runner.id) : stored,
+        isFinishUntimed ? correctToDnf(stored, runner.id) : stored,
         runner.id,
         officialMs,
       );
@@ -78,8 +78,8 @@ export function OfficialTimeSheet({
             label="I didn’t see the finish"
             description="Keep my last tap as a split."
             icon="eye-off"
-            value={isFinishUnseen}
-            onChange={setIsFinishUnseen}
+            value={isFinishUntimed}
+            onChange={setIsFinishUntimed}
           />
         </RowGroup>
       )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { revertCorrections } from '@/domain/race/corrections';
-import { showWriteError, useUpdateRace } from '@/hooks/useWrite';
+import { showWriteError, useUpdateRace } from '@/hooks/useTransaction';
 
 export const REVERT_ACTION = { label: 'Revert to recorded times', icon: 'arrow-undo' } as const;
 

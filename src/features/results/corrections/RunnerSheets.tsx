@@ -4,7 +4,7 @@ import { NameSheet } from '@/components/NameSheet';
 import { getRunner } from '@/domain/race/race';
 import { renameRunner } from '@/domain/race/runnerIdentity';
 import type { Race, Runner } from '@/domain/race/types';
-import { useUpdateRace } from '@/hooks/useWrite';
+import { useUpdateRace } from '@/hooks/useTransaction';
 
 import { LinkAthleteSheet } from './LinkAthleteSheet';
 import { AlignRunnersSheet, OfficialTimeSheet } from './OfficialTimeSheets';

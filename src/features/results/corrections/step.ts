@@ -1,5 +1,5 @@
 import type { Race, Runner, Split } from '@/domain/race/types';
-import type { UpdateRace } from '@/hooks/useWrite';
+import type { UpdateRace } from '@/hooks/useTransaction';
 
 export type CorrectionStep =
   | {

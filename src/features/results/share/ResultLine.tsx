@@ -27,8 +27,8 @@ interface ResultLineProps {
   timeSize: number;
 }
 
-const TIME_WIDTH_SHARE = 0.34;
-/** The width of a badge's character, as a share of its font size. */
+const TIME_WIDTH_RATIO = 0.34;
+/** The width of a badge's character, as a fraction of its font size. */
 const BADGE_CHARACTER_WIDTH = 0.6;
 
 function listNotes(race: Race, runner: Runner, isRecord: boolean): Note[] {
@@ -60,7 +60,7 @@ export function ResultLine({
   const badgesWidth = sumValues(
     notes.map(({ text }) => (text.length + 4) * badgeSize * BADGE_CHARACTER_WIDTH),
   );
-  const timeWidth = Math.min(width * TIME_WIDTH_SHARE, timeSize * 4.5);
+  const timeWidth = Math.min(width * TIME_WIDTH_RATIO, timeSize * 4.5);
   return (
     <Row>
       <Row gap="sm" style={flexStyles.fill}>

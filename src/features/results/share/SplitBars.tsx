@@ -16,8 +16,8 @@ const MAX_SINGLE_COLUMN_ROWS = 6;
 const SINGLE_COLUMN_SIZES = { labelWidth: 76, labelSize: 22, timeWidth: 96, timeSize: 28 };
 const DOUBLE_COLUMN_SIZES = { labelWidth: 66, labelSize: 18, timeWidth: 78, timeSize: 24 };
 /** Paces differ by a few percent, so each percent slower shortens a bar by this many percent. */
-const BAR_SENSITIVITY = 4;
-const MIN_BAR_SHARE = 0.2;
+const BAR_SCALE_FACTOR = 4;
+const MIN_BAR_RATIO = 0.2;
 
 /** A bar for each group of splits. A faster pace gives a longer bar. */
 export function SplitBars({ groups }: { groups: SplitGroup[] }): ReactNode {
@@ -35,7 +35,11 @@ export function SplitBars({ groups }: { groups: SplitGroup[] }): ReactNode {
   const fastestPace = Math.min(...groups.map((group) => group.pace));
 
   function renderBar({ label, timeMs, pace }: SplitGroup): ReactNode {
-    const share = clampValue(1 - (pace / fastestPace - 1) * BAR_SENSITIVITY, MIN_BAR_SHARE, 1);
+    const widthRatio = clampValue(
+      1 - (pace / fastestPace - 1) * BAR_SCALE_FACTOR,
+      MIN_BAR_RATIO,
+      1,
+    );
     return (
       <Row
         key={label}
@@ -55,7 +59,7 @@ export function SplitBars({ groups }: { groups: SplitGroup[] }): ReactNode {
             style={[
               styles.bar,
               pace === fastestPace && styles.fastestBar,
-              { width: `${share * 100}%` },
+              { width: `${widthRatio * 100}%` },
             ]}
           />
         </View>

@@ -14,16 +14,16 @@ export function showWriteError(): void {
   showToast({ tone: 'danger', message: WRITE_ERROR_MESSAGE });
 }
 
-type Write = (task: (connection: SqlConnection) => Promise<unknown>) => Promise<void>;
+type RunTransaction = (task: (connection: SqlConnection) => Promise<unknown>) => Promise<void>;
 
 /** Returns a function that runs a transaction outside Live Race and then refreshes every query. */
-export function useWrite(): Write {
+export function useTransaction(): RunTransaction {
   const { database, raceBuffer } = useRuntime();
   const queryClient = useQueryClient();
   return async (task) => {
     // Staged taps go first, or their retry would overwrite this change.
     await raceBuffer.writeStagedChanges();
-    await database.write(task);
+    await database.runTransaction(task);
     void queryClient.invalidateQueries();
   };
 }
@@ -31,10 +31,10 @@ export function useWrite(): Write {
 export type UpdateRace = (transform: (race: Race) => Race) => Promise<void>;
 
 export function useUpdateRace(raceId: string): UpdateRace {
-  const write = useWrite();
+  const runTransaction = useTransaction();
   const queryClient = useQueryClient();
   return async (transform) => {
-    await write((connection) => updateRace(connection, raceId, transform));
+    await runTransaction((connection) => updateRace(connection, raceId, transform));
     // The user's next action must start from the updated race.
     await queryClient.refetchQueries({ queryKey: ['race', raceId] }, { cancelRefetch: false });
   };
