@@ -41,6 +41,7 @@ module.exports = defineConfig([
   {
     settings: { 'import/internal-regex': '^@(dev|test)?/' },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

@@ -125,8 +125,9 @@ test('8. a roster file is previewed and its valid rows are imported', async () =
   );
 
   await pressButtons('Import CSV');
-  for (const label of ['3 valid', '1 rejected', '1 skipped'])
+  for (const label of ['3 valid', '1 rejected', '1 skipped']) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  }
 
   await pressButtons('Import 3 athletes');
   expect(screen.getByText('4 athletes')).toBeOnTheScreen();

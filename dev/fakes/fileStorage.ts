@@ -20,6 +20,12 @@ export function createFakeFileStorage(): FakeFileStorage {
   const files = new Map<string, FakeFile>();
   let temporaryFileCount = 0;
 
+  function deleteDirectory(directoryUri: string): void {
+    for (const uri of files.keys()) {
+      if (uri.startsWith(`${directoryUri}/`)) files.delete(uri);
+    }
+  }
+
   const storage: FakeFileStorage = {
     files,
     availableBytes: 8e9,
@@ -27,6 +33,7 @@ export function createFakeFileStorage(): FakeFileStorage {
     getDocumentUri: (path) => `documents/${path}`,
     writeText: (uri, content) => files.set(uri, { content }),
     deleteFile: (uri) => files.delete(uri),
+    deleteDocumentDirectory: (path) => deleteDirectory(storage.getDocumentUri(path)),
 
     readFile(uri) {
       const file = files.get(uri);
@@ -42,19 +49,13 @@ export function createFakeFileStorage(): FakeFileStorage {
     },
 
     prepareShareUri(fileName) {
-      storage.deleteDirectory('share');
+      deleteDirectory('share');
       return `share/${fileName}`;
     },
 
     async moveFile(sourceUri, destinationUri) {
       files.set(destinationUri, storage.readFile(sourceUri));
       files.delete(sourceUri);
-    },
-
-    deleteDirectory(directoryUri) {
-      [...files.keys()]
-        .filter((uri) => uri.startsWith(`${directoryUri}/`))
-        .forEach(storage.deleteFile);
     },
   };
   return storage;

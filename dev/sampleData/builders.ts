@@ -121,8 +121,9 @@ export function buildStartedRace(options: RaceOptions = {}): Race {
   for (const [index, { tapsMs = [], finishMs }] of (options.runners ?? []).entries()) {
     const runnerId = getItem(race.runners, index).id;
     for (const elapsedMs of tapsMs) race = recordTap(race, runnerId, { kind: 'split', elapsedMs });
-    if (finishMs !== undefined)
+    if (finishMs !== undefined) {
       race = recordTap(race, runnerId, { kind: 'finish', elapsedMs: finishMs });
+    }
   }
   return race;
 }

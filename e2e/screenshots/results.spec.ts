@@ -35,8 +35,9 @@ defineScenario('results large chart', async ({ page, settings, saveScreenshot })
     settings,
   });
   // The list renders more runners each time that it reaches its end.
-  while (!(await page.getByTestId('result-10').isVisible()))
+  while (!(await page.getByTestId('result-10').isVisible())) {
     await getButton(page, 'Race again').scrollIntoViewIfNeeded();
+  }
   await getButton(page, 'Race again').scrollIntoViewIfNeeded();
   await saveScreenshot('results-chart-large');
   await selectOption(page, 'Tess');

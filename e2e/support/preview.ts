@@ -17,8 +17,9 @@ export const test = baseTest.extend({
     });
     page.on('request', (request) => {
       const url = request.url();
-      if (url.startsWith('http') && !url.startsWith(`${baseURL}/`))
+      if (url.startsWith('http') && !url.startsWith(`${baseURL}/`)) {
         problems.push(`Request to ${url}`);
+      }
     });
     await runTest(page);
     expect(problems).toEqual([]);

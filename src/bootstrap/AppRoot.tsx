@@ -15,14 +15,13 @@ import { RuntimeProvider } from './RuntimeProvider';
 
 type Startup = { runtime: Runtime } | { error: unknown };
 
-/** Keeps the splash screen up until the fonts and the runtime are ready, then renders `children`. */
-export function AppRoot({
-  services,
-  children,
-}: {
+interface AppRootProps {
   services: Services;
   children: ReactNode;
-}): ReactNode {
+}
+
+/** Keeps the splash screen up until the fonts and the runtime are ready, then renders `children`. */
+export function AppRoot({ services, children }: AppRootProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_SOURCES, ...Ionicons.font });
   const [startup, setStartup] = useState<Startup | null>(null);
   // A font error leaves the system font, with which a race can still be timed.

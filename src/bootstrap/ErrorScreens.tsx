@@ -34,13 +34,12 @@ const UNREADABLE_DATABASE_TEXT = {
   message: 'Nothing has been deleted. Check that your phone has free storage, then try again.',
 };
 
-export function StartupErrorScreen({
-  error,
-  onRetry,
-}: {
+interface StartupErrorScreenProps {
   error: unknown;
   onRetry(): void;
-}): ReactNode {
+}
+
+export function StartupErrorScreen({ error, onRetry }: StartupErrorScreenProps): ReactNode {
   const text = error instanceof NewerDatabaseError ? NEWER_DATABASE_TEXT : UNREADABLE_DATABASE_TEXT;
   return (
     <>

@@ -17,13 +17,12 @@ function createQueryClient(): QueryClient {
   });
 }
 
-export function RuntimeProvider({
-  runtime,
-  children,
-}: {
+interface RuntimeProviderProps {
   runtime: Runtime;
   children: ReactNode;
-}): ReactNode {
+}
+
+export function RuntimeProvider({ runtime, children }: RuntimeProviderProps): ReactNode {
   const [queryClient] = useState(createQueryClient);
   const themeName = useStore(runtime.settingsStore, (state) => state.settings.themeName);
 

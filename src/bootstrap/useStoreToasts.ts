@@ -62,8 +62,9 @@ export function useStoreToasts(): void {
   useEffect(
     () =>
       raceStore.subscribe(({ isSaveFailing }, previous) => {
-        if (isSaveFailing !== previous.isSaveFailing)
+        if (isSaveFailing !== previous.isSaveFailing) {
           showToast(isSaveFailing ? SAVE_FAILED : SAVE_RECOVERED);
+        }
       }),
     [raceStore],
   );

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
+import { MAX_NAME_LENGTH } from '@/domain/names';
 import { validateAthleteName, type Athlete, type AthleteDetails } from '@/domain/roster/athlete';
-import { MAX_NAME_LENGTH, normalizeText } from '@/domain/text';
+import { normalizeText } from '@/domain/text';
 import { useAthletes } from '@/hooks/queries';
 import { useSubmission } from '@/hooks/useSubmission';
 

@@ -4,17 +4,18 @@ import { FlatList } from 'react-native';
 import { searchAthletes, type Athlete } from '@/domain/roster/athlete';
 import { useAthletes } from '@/hooks/queries';
 
+import { NoAthleteMatches } from './NoAthleteMatches';
 import { Divider } from './ui/Card';
 import { EmptyState } from './ui/EmptyState';
 import { QueryPlaceholder } from './ui/QueryView';
 import { SearchField } from './ui/SearchField';
 
-/** The searchable roster inside a full-height sheet. */
-export function AthleteSearchList({
-  renderAthlete,
-}: {
+interface AthleteSearchListProps {
   renderAthlete(athlete: Athlete): ReactElement;
-}): ReactNode {
+}
+
+/** The searchable roster inside a full-height sheet. */
+export function AthleteSearchList({ renderAthlete }: AthleteSearchListProps): ReactNode {
   const query = useAthletes();
   const [searchText, setSearchText] = useState('');
   if (!query.data) return <QueryPlaceholder query={query} />;
@@ -37,9 +38,7 @@ export function AthleteSearchList({
         renderItem={({ item }) => renderAthlete(item)}
         ItemSeparatorComponent={Divider}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
-          <EmptyState icon="search" title="No matches" message="Try another name, team or bib." />
-        }
+        ListEmptyComponent={NoAthleteMatches}
       />
     </>
   );

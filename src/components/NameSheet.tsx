@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
 import { InputError } from '@/domain/InputError';
-import { normalizeText, validateName } from '@/domain/text';
+import { validateName } from '@/domain/names';
+import { normalizeText } from '@/domain/text';
 import { useSubmission } from '@/hooks/useSubmission';
 
 import { Button } from './ui/Button';

@@ -1,5 +1,5 @@
+import { sortByName } from '@/domain/names';
 import type { Athlete } from '@/domain/roster/athlete';
-import { sortByName } from '@/domain/text';
 
 import { insertRows, type Row, type SqlConnection } from './sql';
 

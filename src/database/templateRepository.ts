@@ -1,6 +1,6 @@
 import { groupByKey } from '@/domain/collections';
+import { sortByName } from '@/domain/names';
 import type { RunnerEntry, Template } from '@/domain/race/types';
-import { sortByName } from '@/domain/text';
 
 import { decodeSetup, encodeSetup } from './setupRow';
 import { insertRows, type Row, type SqlConnection } from './sql';

@@ -39,8 +39,9 @@ export function useItemWrites(): ItemWrites {
 
     async deleteItem({ kind, id, name }) {
       await runTransaction((connection) => deleteItem(connection, kind, id));
-      if (kind === 'race')
-        fileStorage.deleteDirectory(fileStorage.getDocumentUri(getRaceVideoDirectory(id)));
+      if (kind === 'race') {
+        fileStorage.deleteDocumentDirectory(getRaceVideoDirectory(id));
+      }
       showToast({ tone: 'success', message: `Deleted ${name}` });
     },
   };

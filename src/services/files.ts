@@ -12,8 +12,8 @@ export interface FileStorage {
   moveFile(sourceUri: string, destinationUri: string): Promise<void>;
   /** Does nothing when the file does not exist. */
   deleteFile(uri: string): void;
-  /** Does nothing when the directory does not exist. */
-  deleteDirectory(uri: string): void;
+  /** Deletes `path` under the document directory. Does nothing when it does not exist. */
+  deleteDocumentDirectory(path: string): void;
   getAvailableBytes(): number;
 }
 

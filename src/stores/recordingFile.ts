@@ -9,8 +9,9 @@ export async function moveRecording(
   temporaryUri: string | null,
 ): Promise<void> {
   const sourceUri = temporaryUri ?? camera.findTemporaryRecording(recording.startEpochMs);
-  if (sourceUri)
+  if (sourceUri) {
     await fileStorage.moveFile(sourceUri, fileStorage.getDocumentUri(recording.filePath));
+  }
 }
 
 /** Returns the duration of the moved file, or null when it is missing or unplayable. */

@@ -1,23 +1,22 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Database } from '@/database/database';
-import {
-  clearPendingRecording,
-  savePendingRecording,
-  type PendingRecording,
-} from '@/database/pendingRecordingRepository';
+import { clearPendingRecording, savePendingRecording } from '@/database/pendingRecordingRepository';
 import type { RaceBuffer } from '@/database/raceBuffer';
 import { getClipDirectory } from '@/domain/race/clips';
 import { ignoreFailure } from '@/services/ignoreFailure';
 import type { Services } from '@/services/services';
 import type { PermissionResult, Recorder } from '@/services/video';
 
+import {
+  getFirstFrameMs,
+  waitForFile,
+  type ActiveRecording,
+  type StopReason,
+} from './activeRecording';
 import type { ContinuousClock } from './continuousClock';
 import type { RaceStore } from './raceStore';
 import { createClip, deleteRecording, moveRecording, readDurationMs } from './recordingFile';
-
-export type StopReason =
-  'requested' | 'discarded' | 'low-storage' | 'background' | 'left-screen' | 'interrupted';
 
 export type RecordingNotice =
   | StopReason
@@ -51,15 +50,6 @@ interface RecordingStoreOptions {
   initialNotice: RecordingNotice | null;
 }
 
-/** The times are readings of the continuous clock, which START and a false start do not move. */
-interface ActiveRecording extends PendingRecording {
-  recorder: Recorder;
-  startCallMs: number;
-  stopCall: { reason: StopReason; timeMs: number } | null;
-  /** Stops waiting for the camera's result. */
-  cancelWait?: () => void;
-}
-
 /** Recording stops early, because a full disk would also fail the writes of the race. */
 export const MIN_FREE_BYTES = 200 * 1024 * 1024;
 const STORAGE_POLL_MS = 2000;
@@ -67,21 +57,6 @@ export const STOP_TIMEOUT_MS = 8000;
 
 export function selectIsCameraOpen({ status }: RecordingStoreState): boolean {
   return status !== 'closed' && status !== 'authorizing';
-}
-
-/** The camera starts late by an unknown delay, so a clip that the app stopped is timed from its end. */
-function getFirstFrameMs({ startCallMs, stopCall }: ActiveRecording, durationMs: number): number {
-  const isInterrupted =
-    !stopCall || stopCall.reason === 'background' || stopCall.reason === 'interrupted';
-  return isInterrupted ? startCallMs : stopCall.timeMs - durationMs;
-}
-
-/** Resolves to the temporary file's URI, or to null when the camera fails or times out. */
-function waitForFile(recording: ActiveRecording): Promise<string | null> {
-  return new Promise((resolve) => {
-    recording.cancelWait = () => resolve(null);
-    recording.recorder.recordClip().then(resolve, recording.cancelWait);
-  });
 }
 
 export function createRecordingStore(options: RecordingStoreOptions): RecordingStore {
@@ -181,8 +156,9 @@ export function createRecordingStore(options: RecordingStoreOptions): RecordingS
 
       async stopRecording(reason) {
         const { status } = get();
-        if (status === 'authorizing' || status === 'opening')
+        if (status === 'authorizing' || status === 'opening') {
           set({ status: 'closed', runnerId: null });
+        }
         if (status !== 'recording' || activeRecording === null) return completion;
 
         const recording = activeRecording;

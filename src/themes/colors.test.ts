@@ -1,8 +1,9 @@
 import { GLOW_COLORS, LANE_COLORS, THEMES, TONES } from './colors';
 
 function parseColor(color: string, alpha = 1) {
-  if (color.startsWith('#'))
+  if (color.startsWith('#')) {
     return [...[1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16)), alpha];
+  }
   return color.slice('rgba('.length, -1).split(',').map(Number);
 }
 

@@ -4,6 +4,7 @@ import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/themes/metrics';
 import { createThemedStyles } from '@/themes/ThemeContext';
 
+import type { ChoiceProps } from './choice';
 import { flexStyles } from './Flex';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -35,19 +36,6 @@ export function Chip({ isSelected, role = 'radio', leading, ...props }: ChipProp
       </View>
     </Touchable>
   );
-}
-
-export interface Option<Value> {
-  value: Value;
-  label: string;
-}
-
-export interface ChoiceProps<Value> {
-  /** What a screen reader calls the group. */
-  label: string;
-  options: Option<Value>[];
-  value: Value;
-  onChange(value: Value): void;
 }
 
 /** Keeps the chips before the selected one in sight. */

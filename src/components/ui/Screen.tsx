@@ -40,28 +40,25 @@ type BottomEdge = 'screen' | 'footer' | 'tabBar';
 
 function useContentStyle(bottomEdge: BottomEdge): ViewStyle {
   const bottomMargin = useBottomMargin();
-  const bottomInset = { screen: bottomMargin, footer: 0, tabBar: bottomMargin + TAB_BAR_HEIGHT }[
-    bottomEdge
-  ];
+  const bottomInsets = { screen: bottomMargin, footer: 0, tabBar: bottomMargin + TAB_BAR_HEIGHT };
   return {
     flexGrow: 1,
 
     paddingTop: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: bottomInset + SPACING.lg,
+    paddingBottom: bottomInsets[bottomEdge] + SPACING.lg,
   };
 }
 
 /** Leaves room for a field's message between the field and the keyboard. */
 const KEYBOARD_OFFSET = 72;
 
-export function ScreenScroll({
-  bottomEdge,
-  children,
-}: {
+interface ScreenScrollProps {
   bottomEdge: BottomEdge;
   children: ReactNode;
-}): ReactNode {
+}
+
+export function ScreenScroll({ bottomEdge, children }: ScreenScrollProps): ReactNode {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { MIN_TARGET_SIZE } from '@/themes/metrics';
 import { createThemedStyles } from '@/themes/ThemeContext';
 
-import type { ChoiceProps } from './Chip';
+import type { ChoiceProps } from './choice';
 import { flexStyles, Row } from './Flex';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -4,11 +4,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/themes/metrics';
 
 import { IconButton } from './Button';
+import { FieldError } from './FieldError';
 import { Column, flexStyles, Row } from './Flex';
 import { Overlay } from './Overlay';
 import { useBottomMargin } from './Screen';
 import { Text } from './Text';
-import { FieldError } from './TextField';
 
 interface SheetProps {
   title: string;

@@ -5,27 +5,9 @@ import { RADIUS, SPACING } from '@/themes/metrics';
 import { createThemedStyles, useTheme } from '@/themes/ThemeContext';
 import { INPUT_TEXT_STYLE } from '@/themes/typography';
 
-import { Column, flexStyles, Row } from './Flex';
-import { Icon } from './Icon';
+import { FieldError } from './FieldError';
+import { Column, Row } from './Flex';
 import { Text } from './Text';
-
-export function FieldError({ message }: { message?: string | null }): ReactNode {
-  if (!message) return null;
-  return (
-    <Row gap="xs">
-      <Icon name="alert-circle" size={16} color="danger" />
-      <Text
-        role="alert"
-        aria-live="polite"
-        variant="caption"
-        color="danger"
-        style={flexStyles.fill}
-      >
-        {message}
-      </Text>
-    </Row>
-  );
-}
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;

@@ -9,8 +9,8 @@ import {
   RACE_MODES,
   type Course,
 } from '../course/course';
+import { validateName } from '../names';
 import { MAX_RUNNERS } from '../race/types';
-import { validateName } from '../text';
 
 export const BACKUP_FORMAT = 'bell-lap-backup';
 export const BACKUP_VERSION = 1;

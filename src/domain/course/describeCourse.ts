@@ -1,5 +1,3 @@
-import { getItem } from '../collections';
-import { formatCount } from '../text';
 import {
   getLapLengthsM,
   hasEqualLaps,
@@ -10,6 +8,8 @@ import {
   type RaceMode,
 } from './course';
 import { findPreset } from './presets';
+import { getItem } from '../collections';
+import { formatCount } from '../text';
 
 export const MODE_NAMES: Record<RaceMode, string> = {
   xc: 'Cross Country',
@@ -60,10 +60,12 @@ function describeLaps(equalLengthsM: number[]): string {
 /** Returns where the splits are taken, such as "1500 m: first split at 300 m, then 3 × 400 m". */
 export function describeSplitPlan(course: Course): string {
   const { mode, totalLaps, lapLengthM, cumulativeDistancesM: distancesM } = course;
-  if (totalLaps === null)
+  if (totalLaps === null) {
     return 'Tap SPLIT wherever you see a runner. Only FINISH ends their race.';
-  if (distancesM === null)
+  }
+  if (distancesM === null) {
     return `${describeLapCount(course)} of unknown length. The last is the finish.`;
+  }
 
   const name = getDistanceName(mode, Math.max(...distancesM));
   if (distancesM.length === 1) return `${name}: finish time only`;

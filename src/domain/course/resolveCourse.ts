@@ -98,7 +98,8 @@ function resolveTypedCheckpoints(text: string, distanceM: number): CourseResolut
 export function resolveCourse(draft: CourseDraft): CourseResolution {
   const { mode, presetDistanceM, lapLengthText, typedCheckpointsText } = draft;
   if (presetDistanceM === null) return resolveEqualLaps(draft);
-  if (mode === 'xc' && lapLengthText === '')
+  if (mode === 'xc' && lapLengthText === '') {
     return resolveTypedCheckpoints(typedCheckpointsText, presetDistanceM);
+  }
   return resolvePreset(draft, presetDistanceM);
 }

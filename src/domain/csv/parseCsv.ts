@@ -22,8 +22,9 @@ function findCellEnd(text: string, startOffset: number, delimiter: string): numb
 function readCell(text: string, startOffset: number, delimiter: string): Cell | null {
   const plainEndOffset = findCellEnd(text, startOffset, delimiter);
   const plainValue = text.slice(startOffset, plainEndOffset);
-  if (!plainValue.trimStart().startsWith('"'))
+  if (!plainValue.trimStart().startsWith('"')) {
     return { value: plainValue, endOffset: plainEndOffset };
+  }
 
   const valueOffset = text.indexOf('"', startOffset) + 1;
   let quoteOffset = text.indexOf('"', valueOffset);

@@ -1,6 +1,7 @@
-import type { Athlete } from '../roster/athlete';
-import { getNameKey, normalizeText, validateName } from '../text';
 import { MAX_RUNNERS, type RunnerEntry } from './types';
+import { getNameKey, validateName } from '../names';
+import type { Athlete } from '../roster/athlete';
+import { normalizeText } from '../text';
 
 export const RUNNER_LIMIT_MESSAGE = `Maximum ${MAX_RUNNERS} runners`;
 

@@ -1,4 +1,5 @@
-import { getNameKey, getSearchKey, validateName } from '../text';
+import { getNameKey, validateName } from '../names';
+import { getSearchKey } from '../text';
 
 export interface AthleteDetails {
   name: string;

@@ -1,6 +1,6 @@
-import { getNameKey, validateName } from '../text';
 import { describeDuplicate, type Athlete } from './athlete';
 import { readRosterRows, type RosterRow } from './rosterFile';
+import { getNameKey, validateName } from '../names';
 
 export interface ExcludedRow extends RosterRow {
   reason: string;
@@ -15,8 +15,9 @@ export interface ImportPreview {
 }
 
 function getRejectReason({ details, hasExtraCells }: RosterRow): string | null {
-  if (hasExtraCells)
+  if (hasExtraCells) {
     return 'It has more columns than the heading. Put quotes around text with a comma.';
+  }
   // A separator line such as "-----" is no athlete.
   if (/^[^\p{L}\p{N}]+$/u.test(details.name)) return 'The name has no letters.';
   return validateName(details.name);

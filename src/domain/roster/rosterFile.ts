@@ -1,10 +1,10 @@
 import { ensureString } from 'ensure-string';
 
+import type { AthleteDetails } from './athlete';
+import { countColumns, findColumns, readAthlete, type RosterColumns } from './rosterColumns';
 import { parseCsv, type CsvTable } from '../csv/parseCsv';
 import { InputError } from '../InputError';
 import { normalizeText } from '../text';
-import type { AthleteDetails } from './athlete';
-import { countColumns, findColumns, readAthlete, type RosterColumns } from './rosterColumns';
 
 export interface RosterRow {
   /** The row number that a spreadsheet shows. */
@@ -43,9 +43,10 @@ export function assertRosterSize(sizeBytes: number): void {
 }
 
 function assertNotWorkbook(bytes: Uint8Array): void {
-  if (
-    WORKBOOK_SIGNATURES.some((signature) => signature.every((byte, index) => bytes[index] === byte))
-  ) {
+  const isWorkbook = WORKBOOK_SIGNATURES.some((signature) =>
+    signature.every((byte, index) => bytes[index] === byte),
+  );
+  if (isWorkbook) {
     throw new InputError(
       'This is a spreadsheet workbook, not a CSV file. Open it, choose Save As or Export, and pick CSV.',
     );
@@ -107,18 +108,13 @@ export function readRosterRows(bytes: Uint8Array): RosterRow[] {
   const declaredDelimiter = SEPARATOR_LINE.exec(text)?.[1];
   const delimiters = declaredDelimiter ? [declaredDelimiter] : DELIMITERS;
   const body = text.replace(SEPARATOR_LINE, '');
-  const {
-    table,
-    rowIndex,
-    cells: headerCells,
-    columns,
-  } = findHeader(delimiters.map((delimiter) => parseCsv(body, delimiter)));
-  assertQuotesClosed(table);
+  const header = findHeader(delimiters.map((delimiter) => parseCsv(body, delimiter)));
+  assertQuotesClosed(header.table);
 
-  const headerLine = headerCells.join();
-  const rows = table.rows
+  const headerLine = header.cells.join();
+  const rows = header.table.rows
     .map((cells, index) => ({ cells, rowNumber: index + 1 }))
-    .slice(rowIndex + 1)
+    .slice(header.rowIndex + 1)
     .filter(({ cells }) => hasContent(cells) && cells.join() !== headerLine);
   if (rows.length > MAX_ROSTER_ROWS) {
     throw new InputError(
@@ -127,7 +123,7 @@ export function readRosterRows(bytes: Uint8Array): RosterRow[] {
   }
   return rows.map(({ cells, rowNumber }) => ({
     rowNumber,
-    details: readAthlete(cells, columns),
-    hasExtraCells: hasContent(cells.slice(headerCells.length)),
+    details: readAthlete(cells, header.columns),
+    hasExtraCells: hasContent(cells.slice(header.cells.length)),
   }));
 }

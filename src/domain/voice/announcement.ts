@@ -1,9 +1,9 @@
+import { spellTime } from './spellTime';
 import { getItem } from '../collections';
+import { abbreviateUniquely, getFirstName } from '../names';
 import { getGoalDifferenceMs, getGoalStatus } from '../pace/projection';
 import { getRunnerNames } from '../race/race';
 import type { Race, Runner } from '../race/types';
-import { getFirstName, abbreviateUniquely } from '../text';
-import { spellTime } from './spellTime';
 
 /** With more runners, the calls would queue up behind the race. */
 const MAX_RUNNERS_FOR_GOAL_CALL = 2;

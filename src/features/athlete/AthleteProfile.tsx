@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
-import { Avatar } from '@/components/AthleteRow';
+import { Avatar } from '@/components/Avatar';
 import { MODE_ICONS } from '@/components/raceAppearance';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';

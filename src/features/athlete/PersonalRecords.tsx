@@ -50,12 +50,14 @@ function RecordTile({ record, isSelected, onPress }: RecordTileProps): ReactNode
   );
 }
 
+interface PersonalRecordsProps {
+  records: RecordProgression[];
+}
+
 /** The athlete's records, and the progression of the selected one. `records` is not empty. */
 export const PersonalRecords = memo(function PersonalRecords({
   records,
-}: {
-  records: RecordProgression[];
-}): ReactNode {
+}: PersonalRecordsProps): ReactNode {
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const selected =
     records.find((record) => getEventKey(record) === selectedKey) ?? getItem(records, 0);

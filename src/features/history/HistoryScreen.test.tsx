@@ -102,8 +102,9 @@ it('keeps a race when its deletion is cancelled', async () => {
 
 it('deletes a race with only its own video files', async () => {
   const { fileStorage } = await launchApp('/history', { races: [buildEndedRace()] });
-  for (const path of ['race/a/clip.mp4', 'race/a/export.mp4', 'race2/b/clip.mp4'])
+  for (const path of ['race/a/clip.mp4', 'race/a/export.mp4', 'race2/b/clip.mp4']) {
     fileStorage.writeText(`documents/videos/${path}`, '');
+  }
   await runAccessibilityAction('County Final', 'Delete');
 
   await pressButtons('Delete race');

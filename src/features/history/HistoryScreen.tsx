@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Button, TextButton } from '@/components/ui/Button';
-import { ChipGroup, type Option } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/Chip';
+import type { Option } from '@/components/ui/choice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
 import { ProgressCard } from '@/components/ui/ProgressCard';

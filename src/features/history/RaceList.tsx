@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import type { ListRenderItemInfo } from 'react-native';
 
-import { getRaceRowProps } from '@/components/RaceRow';
+import { getRaceRowProps } from '@/components/raceRowProps';
 import { Column } from '@/components/ui/Flex';
 import { ScreenList } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/Section';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { getRaceRowProps } from '@/components/RaceRow';
+import { getRaceRowProps } from '@/components/raceRowProps';
 import { TabHeader } from '@/components/ui/Header';
 import { CardRow } from '@/components/ui/ListRow';
 import { Screen, ScreenScroll } from '@/components/ui/Screen';

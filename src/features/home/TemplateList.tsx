@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { NameSheet } from '@/components/NameSheet';
-import { getTemplateRowProps } from '@/components/TemplateRow';
+import { getTemplateRowProps } from '@/components/templateRowProps';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,40 +10,11 @@ import { MenuSheet } from '@/components/ui/MenuSheet';
 import { QueryPlaceholder } from '@/components/ui/QueryView';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { useItemActions } from '@/components/useItemActions';
-import { saveTemplate } from '@/database/templateRepository';
 import { refreshEntries } from '@/domain/race/runnerEntries';
 import type { Template } from '@/domain/race/types';
 import { useAthletes, useTemplates } from '@/hooks/queries';
-import { useTransaction } from '@/hooks/useTransaction';
-import { useServices } from '@/services/services';
 
-function RenameTemplateSheet({
-  template,
-  onClose,
-}: {
-  template: Template;
-  onClose(): void;
-}): ReactNode {
-  const runTransaction = useTransaction();
-  const { clock } = useServices();
-
-  function renameTemplate(name: string): Promise<void> {
-    const updatedAt = new Date(clock.getEpochMs()).toISOString();
-    return runTransaction((connection) =>
-      saveTemplate(connection, { ...template, name, updatedAt }),
-    );
-  }
-
-  return (
-    <NameSheet
-      title="Rename template"
-      fieldLabel="Template name"
-      initialName={template.name}
-      action={{ label: 'Save', onSubmit: renameTemplate }}
-      onClose={onClose}
-    />
-  );
-}
+import { RenameTemplateSheet } from './RenameTemplateSheet';
 
 export function TemplateList(): ReactNode {
   const query = useTemplates();

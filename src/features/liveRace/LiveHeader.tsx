@@ -15,7 +15,7 @@ import { useServices } from '@/services/services';
 import { MIN_TARGET_SIZE, RADIUS } from '@/themes/metrics';
 import { createThemedStyles } from '@/themes/ThemeContext';
 
-import { CameraThumbnail } from './CameraPanels';
+import { CameraThumbnail } from './camera/CameraThumbnail';
 import { HEADER_HEIGHT, HEADER_TILE_SIZE, type LiveLayout } from './liveLayout';
 import { TapButton } from './touch/TapButton';
 
@@ -35,6 +35,10 @@ function StartAndClock({ race, width }: { race: Race; width: number }): ReactNod
     allowFontScaling: false,
   } as const;
 
+  function startClock(monotonicMs: number): void {
+    if (startRace(monotonicMs)) haptics.playPattern('start');
+  }
+
   return (
     <View style={styles.clockArea}>
       <TapButton
@@ -42,7 +46,7 @@ function StartAndClock({ race, width }: { race: Race; width: number }): ReactNod
         testID="start-target"
         isEnabled={isReady}
         style={[styles.startButton, isReady && styles.visibleStartButton]}
-        onPress={(monotonicMs) => startRace(monotonicMs) && haptics.playPattern('start')}
+        onPress={startClock}
       >
         {isReady && (
           <Text variant="button" size={36} color="onAccent">

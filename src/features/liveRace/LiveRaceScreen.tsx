@@ -14,7 +14,7 @@ import { useServices } from '@/services/services';
 import { selectIsCameraOpen } from '@/stores/recordingStore';
 import { createThemedStyles } from '@/themes/ThemeContext';
 
-import { LargeCamera } from './CameraPanels';
+import { LargeCamera } from './camera/LargeCamera';
 import { CardGrid } from './cards/CardGrid';
 import { LiveHeader } from './LiveHeader';
 import { getLiveLayout, HEADER_HEIGHT, SCREEN_PADDING } from './liveLayout';

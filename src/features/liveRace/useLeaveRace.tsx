@@ -28,7 +28,7 @@ export function useLeaveRace(race: Race): LeaveRace {
     if (raceStore.getState().race?.state !== 'ready') return;
     raceStore.getState().discardReadyRace();
     router.replace({ pathname: '/setup', params: { source: 'discarded', templateId } });
-    fileStorage.deleteDirectory(fileStorage.getDocumentUri(getRaceVideoDirectory(race.id)));
+    fileStorage.deleteDocumentDirectory(getRaceVideoDirectory(race.id));
   }
 
   async function returnToTabs(): Promise<void> {

@@ -1,8 +1,9 @@
 import { hideToast, showToast, type ToastAction } from '@/components/ui/Toast';
+import { getFirstName } from '@/domain/names';
 import { getRunner } from '@/domain/race/race';
 import { getLastTap, type Tap } from '@/domain/race/taps';
 import type { Race, Runner } from '@/domain/race/types';
-import { getFirstName, truncateText } from '@/domain/text';
+import { truncateText } from '@/domain/text';
 import { formatTime } from '@/domain/time/formatTime';
 import { createAnnouncement } from '@/domain/voice/announcement';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -21,10 +22,8 @@ const MAX_TOAST_NAME_LENGTH = 16;
 function describeUndo(runner: Runner, tap: Tap | null): string {
   const name = truncateText(getFirstName(runner.displayName), MAX_TOAST_NAME_LENGTH);
   if (tap === null) return `Nothing to undo for ${name}`;
-  const subject = { split: `split ${runner.splits.length}`, finish: 'finish', dnf: 'DNF' }[
-    tap.kind
-  ];
-  return `Removed ${name}’s ${subject} at ${formatTime(tap.elapsedMs)}`;
+  const tapNames = { split: `split ${runner.splits.length}`, finish: 'finish', dnf: 'DNF' };
+  return `Removed ${name}’s ${tapNames[tap.kind]} at ${formatTime(tap.elapsedMs)}`;
 }
 
 export function useRunnerActions(runnerId: string): RunnerActions {
@@ -44,11 +43,12 @@ export function useRunnerActions(runnerId: string): RunnerActions {
     const race = getCurrentRace();
     const runner = getRunner(race, runnerId);
     haptics.playPattern(runner.status === 'finished' ? 'finish' : 'split');
-    if (race.voiceOn)
+    if (race.voiceOn) {
       speech.speakText(
         createAnnouncement(race, runner),
         settingsStore.getState().settings.speechRate,
       );
+    }
   }
 
   function undoWithToast(monotonicMs: number): () => void {

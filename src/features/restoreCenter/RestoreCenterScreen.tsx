@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { getAthleteRowProps } from '@/components/AthleteRow';
-import { getRaceRowProps } from '@/components/RaceRow';
-import { getTemplateRowProps } from '@/components/TemplateRow';
+import { getAthleteRowProps } from '@/components/athleteRowProps';
+import { getRaceRowProps } from '@/components/raceRowProps';
+import { getTemplateRowProps } from '@/components/templateRowProps';
 import { TextButton } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import type { Option } from '@/components/ui/Chip';
+import type { Option } from '@/components/ui/choice';
 import { Column, flexStyles, Row } from '@/components/ui/Flex';
 import { QueryPlaceholder } from '@/components/ui/QueryView';
 import { ScreenList } from '@/components/ui/Screen';

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { AthleteFormSheet } from '@/components/AthleteFormSheet';
-import { getAthleteRowProps } from '@/components/AthleteRow';
+import { getAthleteRowProps } from '@/components/athleteRowProps';
+import { NoAthleteMatches } from '@/components/NoAthleteMatches';
 import { Button, IconButton, TextButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabHeader } from '@/components/ui/Header';
@@ -56,9 +57,7 @@ function AthleteList({ athletes }: { athletes: Athlete[] }): ReactNode {
         bottomEdge="tabBar"
         data={matches}
         renderItem={renderAthlete}
-        ListEmptyComponent={
-          <EmptyState icon="search" title="No matches" message="Try another name, team or bib." />
-        }
+        ListEmptyComponent={NoAthleteMatches}
       />
       {deleteDialog}
     </>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipGroup, type ChoiceProps } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/Chip';
+import type { ChoiceProps } from '@/components/ui/choice';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/themes/metrics';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RowGroup } from '@/components/ui/Card';
-import type { Option } from '@/components/ui/Chip';
+import type { Option } from '@/components/ui/choice';
 import { TabHeader } from '@/components/ui/Header';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow, PressableRow } from '@/components/ui/ListRow';

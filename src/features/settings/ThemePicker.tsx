@@ -52,14 +52,13 @@ function ThemeTile({ label, description, isSelected, onPress }: ThemeTileProps):
   );
 }
 
-/** Each tile is drawn in the theme that it selects. */
-export function ThemePicker({
-  value,
-  onChange,
-}: {
+interface ThemePickerProps {
   value: ThemeName;
   onChange(value: ThemeName): void;
-}): ReactNode {
+}
+
+/** Each tile is drawn in the theme that it selects. */
+export function ThemePicker({ value, onChange }: ThemePickerProps): ReactNode {
   return (
     <Row role="radiogroup" aria-label="Theme" gap="sm" align="stretch">
       {THEME_OPTIONS.map(({ name, ...option }) => (

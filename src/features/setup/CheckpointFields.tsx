@@ -66,13 +66,14 @@ export function CheckpointFields({ draft, error, onChange }: CheckpointFieldsPro
   const customValue = totalLapsText === '' ? OPEN_COUNT : null;
 
   function selectSpacing(value: string | null): void {
-    if (value === OPEN_COUNT)
+    if (value === OPEN_COUNT) {
       onChange({ presetDistanceM: null, lapLengthText: '', totalLapsText: '' });
-    else
+    } else {
       onChange({
         presetDistanceM: presetDistanceM ?? createDefaultDraft('xc').presetDistanceM,
         lapLengthText: value ?? '',
       });
+    }
   }
 
   return (

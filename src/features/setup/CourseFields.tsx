@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ChipGroup, type Option } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/Chip';
+import type { Option } from '@/components/ui/choice';
 import { Column } from '@/components/ui/Flex';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { getAthleteRowProps } from '@/components/AthleteRow';
+import { getAthleteRowProps } from '@/components/athleteRowProps';
 import { AthleteSearchList } from '@/components/AthleteSearchList';
 import { LaneBadge } from '@/components/LaneBadge';
 import { Button } from '@/components/ui/Button';

@@ -4,10 +4,11 @@ import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
+import { FieldError } from '@/components/ui/FieldError';
 import { flexStyles, Row } from '@/components/ui/Flex';
 import { ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { FieldError, TextField } from '@/components/ui/TextField';
+import { TextField } from '@/components/ui/TextField';
 import { hideToast, showToast } from '@/components/ui/Toast';
 import { getDefaultEventName } from '@/domain/course/describeCourse';
 import type { RaceSetup, Template } from '@/domain/race/types';
@@ -42,6 +43,8 @@ export function SetupForm({
   const [setupToSave, setSetupToSave] = useState<RaceSetup | null>(null);
   const form = useSetupForm(initialSetup, athletes, () => setStatus('edited'));
   const { values, course, changeValues } = form;
+  const hasContent =
+    values.runners.length > 0 || values.typedName !== '' || values.eventName !== '';
 
   function submitSetup(minRunnerCount: 0 | 1): RaceSetup | null {
     const setup = form.submitSetup(minRunnerCount);
@@ -59,16 +62,17 @@ export function SetupForm({
         message: 'Another race is still running.',
         actions: [returnAction],
       });
-    } else if (
-      raceStore
-        .getState()
-        .openRace({ ...setup, eventName: setup.eventName || getDefaultEventName(setup) })
-    ) {
-      Keyboard.dismiss();
-      // The action of an earlier toast must not reach the new race.
-      hideToast();
-      router.replace({ pathname: '/live', params: { templateId: template?.id } });
+      return;
     }
+
+    const eventName = setup.eventName || getDefaultEventName(setup);
+    const isOpened = raceStore.getState().openRace({ ...setup, eventName });
+    if (!isOpened) return;
+
+    Keyboard.dismiss();
+    // The action of an earlier toast must not reach the new race.
+    hideToast();
+    router.replace({ pathname: '/live', params: { templateId: template?.id } });
   }
 
   function applySavedTemplate(savedTemplate: Template): void {
@@ -129,12 +133,7 @@ export function SetupForm({
           onClose={() => setSetupToSave(null)}
         />
       )}
-      <DiscardGuard
-        hasUnsavedInput={
-          status !== 'clean' &&
-          Boolean(values.runners.length || values.typedName || values.eventName)
-        }
-      />
+      <DiscardGuard hasUnsavedInput={status !== 'clean' && hasContent} />
     </>
   );
 }

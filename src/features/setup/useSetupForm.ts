@@ -8,12 +8,13 @@ import {
 } from '@/domain/course/courseDraft';
 import { getDefaultEventName } from '@/domain/course/describeCourse';
 import { resolveCourse, type CourseResolution } from '@/domain/course/resolveCourse';
+import { validateName } from '@/domain/names';
 import { extractSetup } from '@/domain/race/race';
 import { createTypedEntry, refreshEntries, validateNewRunner } from '@/domain/race/runnerEntries';
 import type { RaceSetup, RunnerEntry } from '@/domain/race/types';
 import type { Athlete } from '@/domain/roster/athlete';
 import type { Settings } from '@/domain/settings';
-import { normalizeText, validateName } from '@/domain/text';
+import { normalizeText } from '@/domain/text';
 import { useSettings } from '@/hooks/useRuntime';
 
 export interface SetupValues {

@@ -3,20 +3,18 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { Button, IconButton } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FieldError } from '@/components/ui/FieldError';
 import { StackHeader } from '@/components/ui/Header';
 import { ProgressCard } from '@/components/ui/ProgressCard';
 import { QueryPlaceholder } from '@/components/ui/QueryView';
 import { ScreenFooter, ScreenToolbar } from '@/components/ui/Screen';
-import { FieldError } from '@/components/ui/TextField';
 import { createOverlayTimeline } from '@/domain/overlay/timeline';
-import { getClipDirectory, removeClip } from '@/domain/race/clips';
-import { showWriteError, useUpdateRace } from '@/hooks/useTransaction';
 import { useServices } from '@/services/services';
 
 import { ClipPreview } from './ClipPreview';
 import type { ClipSelection } from './clipSelection';
+import { DeleteClipDialog } from './DeleteClipDialog';
 import { SyncControl } from './SyncControl';
 import { useVideoExport } from './useVideoExport';
 
@@ -30,40 +28,12 @@ function RenderProgress({ progress, onCancel }: { progress: number; onCancel(): 
   );
 }
 
-function DeleteClipDialog({
-  selection,
-  onClose,
-}: {
-  selection: ClipSelection;
-  onClose(): void;
-}): ReactNode {
-  const { race, runner, clip } = selection;
-  const { fileStorage } = useServices();
-  const updateRace = useUpdateRace(race.id);
-
-  async function deleteClip(): Promise<void> {
-    await updateRace((stored) => removeClip(stored, runner.id, clip.id));
-    fileStorage.deleteDirectory(fileStorage.getDocumentUri(getClipDirectory(race.id, clip.id)));
-  }
-
-  return (
-    <ConfirmDialog
-      title="Delete this clip?"
-      message="The times stay. The video can’t be brought back."
-      confirmLabel="Delete"
-      onConfirm={() => deleteClip().catch(showWriteError)}
-      onClose={onClose}
-    />
-  );
-}
-
-export function ClipEditor({
-  selection,
-  clipPicker,
-}: {
+interface ClipEditorProps {
   selection: ClipSelection;
   clipPicker: ReactNode;
-}): ReactNode {
+}
+
+export function ClipEditor({ selection, clipPicker }: ClipEditorProps): ReactNode {
   const { race, runner, clip } = selection;
   const { fileStorage, videoRenderer } = useServices();
   const [initialOffsetMs] = useState(clip.clipStartOffsetMs);

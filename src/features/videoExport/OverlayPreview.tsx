@@ -7,13 +7,12 @@ import { isLayerVisible, type Layer } from '@/domain/overlay/layer';
 
 import { OverlayPicture } from './OverlayPicture';
 
-const LayerView = memo(function LayerView({
-  layer,
-  scale,
-}: {
+interface LayerViewProps {
   layer: Layer;
   scale: number;
-}): ReactNode {
+}
+
+const LayerView = memo(function LayerView({ layer, scale }: LayerViewProps): ReactNode {
   return (
     <View style={{ position: 'absolute', left: layer.x * scale, top: layer.y * scale }}>
       <Artwork

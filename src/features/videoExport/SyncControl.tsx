@@ -12,14 +12,13 @@ import type { ClipSelection } from './clipSelection';
 
 const SYNC_STEP_MS = 100;
 
-/** Moves the overlay's clock against the picture, and shows the change since the screen opened. */
-export function SyncControl({
-  selection,
-  initialOffsetMs,
-}: {
+interface SyncControlProps {
   selection: ClipSelection;
   initialOffsetMs: number;
-}): ReactNode {
+}
+
+/** Moves the overlay's clock against the picture, and shows the change since the screen opened. */
+export function SyncControl({ selection, initialOffsetMs }: SyncControlProps): ReactNode {
   const { race, runner, clip } = selection;
   const updateRace = useUpdateRace(race.id);
   const changeMs = clip.clipStartOffsetMs - initialOffsetMs;

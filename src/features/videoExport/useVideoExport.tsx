@@ -92,8 +92,9 @@ export function useVideoExport(
     // A clip keeps one export. AVFoundation also refuses to overwrite a file.
     const exportedPath = `${getClipDirectory(race.id, clip.id)}/${createRaceFileName(race, 'mp4', runner)}`;
     const outputUri = fileStorage.getDocumentUri(exportedPath);
-    if (clip.exportedPath !== null)
+    if (clip.exportedPath !== null) {
       fileStorage.deleteFile(fileStorage.getDocumentUri(clip.exportedPath));
+    }
     fileStorage.deleteFile(outputUri);
     assertFreeStorage();
 
@@ -105,8 +106,9 @@ export function useVideoExport(
   }
 
   function showFailure(error: unknown): void {
-    if (!controllerRef.current?.signal.aborted)
+    if (!controllerRef.current?.signal.aborted) {
       setErrorMessage(getUserMessage(error, RENDER_ERROR_MESSAGE));
+    }
   }
 
   return {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 
-import type { Services } from '../services';
+import { deviceAudioSession } from './audioSession';
 import { deviceCamera } from './camera';
 import { deviceClock } from './clock';
 import { openDeviceConnection } from './connection';
@@ -12,8 +12,9 @@ import { deviceShareSheet } from './shareSheet';
 import { deviceSpeech } from './speech';
 import { deviceTouchSurface } from './touchSurface';
 import { DeviceVideoPlayer } from './videoPlayer';
-import { deviceAudioSession, deviceVideoRenderer } from './videoRenderer';
+import { deviceVideoRenderer } from './videoRenderer';
 import { deviceViewCapture } from './viewCapture';
+import type { Services } from '../services';
 
 export function createDeviceServices(): Services {
   return {

@@ -25,6 +25,6 @@ export const deviceFileStorage: FileStorage = {
   },
 
   deleteFile: (uri) => deleteIfPresent(new File(uri)),
-  deleteDirectory: (uri) => deleteIfPresent(new Directory(uri)),
+  deleteDocumentDirectory: (path) => deleteIfPresent(new Directory(Paths.document, path)),
   getAvailableBytes: () => Paths.availableDiskSpace,
 };

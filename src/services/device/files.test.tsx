@@ -42,9 +42,7 @@ describe('file storage', () => {
   });
 
   it('deletes a missing directory without an error', () => {
-    expect(() =>
-      deviceFileStorage.deleteDirectory(deviceFileStorage.getDocumentUri('videos/none')),
-    ).not.toThrow();
+    expect(() => deviceFileStorage.deleteDocumentDirectory('videos/none')).not.toThrow();
   });
 });
 

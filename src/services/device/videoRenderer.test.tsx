@@ -1,7 +1,8 @@
 import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
 
-import { deviceAudioSession, deviceVideoRenderer } from './videoRenderer';
+import { deviceAudioSession } from './audioSession';
+import { deviceVideoRenderer } from './videoRenderer';
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 jest.useFakeTimers();

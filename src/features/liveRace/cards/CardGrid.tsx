@@ -3,16 +3,16 @@ import { memo, useMemo, type ReactNode } from 'react';
 import { Column, Row } from '@/components/ui/Flex';
 import { splitIntoChunks } from '@/domain/collections';
 import type { Course } from '@/domain/course/course';
+import { abbreviateName, abbreviateUniquely } from '@/domain/names';
 import { getRunnerNames } from '@/domain/race/race';
 import type { Race, Runner } from '@/domain/race/types';
-import { abbreviateName, abbreviateUniquely } from '@/domain/text';
 
-import type { CardVariant, LiveLayout } from '../liveLayout';
-import { useRunnerActions } from '../useRunnerActions';
 import { getCardContent } from './cardContent';
 import { CoachCard } from './CoachCard';
 import { CompactCard } from './CompactCard';
 import { FullCard } from './FullCard';
+import type { CardVariant, LiveLayout } from '../liveLayout';
+import { useRunnerActions } from '../useRunnerActions';
 
 interface RunnerCardProps {
   course: Course;

@@ -30,15 +30,13 @@ interface CoachCardProps extends CardProps {
   finishEdge: 'left' | 'right';
 }
 
-function Figures({
-  card,
-  shortName,
-  scale,
-}: {
+interface FiguresProps {
   card: CardProps;
   shortName: string;
   scale: number;
-}): ReactNode {
+}
+
+function Figures({ card, shortName, scale }: FiguresProps): ReactNode {
   const { runner, content, width, height } = card;
   const hasStatusLine = height >= MIN_HEIGHT_FOR_STATUS_LINE * scale;
   const splitSize = fitFontSize(content.lastSplit + content.lapCount, 146 * scale, 30 * scale);

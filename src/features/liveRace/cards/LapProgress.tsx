@@ -9,14 +9,13 @@ import { useTheme } from '@/themes/ThemeContext';
 
 const MAX_SEGMENT_COUNT = 25;
 
-/** One segment for each lap, or for several laps in a long race. */
-export function LapProgress({
-  runner,
-  totalLaps,
-}: {
+interface LapProgressProps {
   runner: Runner;
   totalLaps: number;
-}): ReactNode {
+}
+
+/** One segment for each lap, or for several laps in a long race. */
+export function LapProgress({ runner, totalLaps }: LapProgressProps): ReactNode {
   const theme = useTheme();
   const segmentCount = Math.min(totalLaps, MAX_SEGMENT_COUNT);
   const filledCount = Math.floor((runner.splits.length * segmentCount) / totalLaps);

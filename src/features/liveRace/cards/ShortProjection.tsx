@@ -11,13 +11,12 @@ import type { CardContent } from './cardContent';
 
 const GOAL_SIGNS: Record<GoalStatus, string> = { ahead: '−', level: '±', behind: '+' };
 
-export function GoalDifference({
-  differenceMs,
-  size,
-}: {
+interface GoalDifferenceProps {
   differenceMs: number;
   size: number;
-}): ReactNode {
+}
+
+export function GoalDifference({ differenceMs, size }: GoalDifferenceProps): ReactNode {
   const status = getGoalStatus(differenceMs);
   return (
     <Text variant="metric" size={size} color={TONES[GOAL_TONES[status]].text}>
@@ -26,14 +25,13 @@ export function GoalDifference({
   );
 }
 
-/** Shows "Proj 10:18.44", or with a goal "10:18.44 −3.3", where minus is ahead of goal pace. */
-export function ShortProjection({
-  content,
-  size,
-}: {
+interface ShortProjectionProps {
   content: CardContent;
   size: number;
-}): ReactNode {
+}
+
+/** Shows "Proj 10:18.44", or with a goal "10:18.44 −3.3", where minus is ahead of goal pace. */
+export function ShortProjection({ content, size }: ShortProjectionProps): ReactNode {
   const { projection, goalDifferenceMs } = content;
   return (
     <Row align="baseline" style={{ gap: size / 4 }}>

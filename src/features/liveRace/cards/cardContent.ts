@@ -63,8 +63,9 @@ function getStatus(course: Course, runner: Runner): CardStatus | null {
     };
   }
   if (hasRunnerEnded(runner)) return null;
-  if (isOnBellLap(course, runner))
+  if (isOnBellLap(course, runner)) {
     return { text: 'Bell lap', icon: 'notifications', tone: 'accent' };
+  }
   const trend = getTrend(course, runner);
   return trend && TRENDS[trend];
 }

@@ -17,14 +17,13 @@ import { createTargetRegistry, type TargetRegistry } from './targetRegistry';
 
 const RegistryContext = createContext<TargetRegistry | null>(null);
 
-/** Routes every finger inside it to the `TargetView` under that finger. */
-export function TouchArea({
-  style,
-  children,
-}: {
+interface TouchAreaProps {
   style: StyleProp<ViewStyle>;
   children: ReactNode;
-}): ReactNode {
+}
+
+/** Routes every finger inside it to the `TargetView` under that finger. */
+export function TouchArea({ style, children }: TouchAreaProps): ReactNode {
   const { Surface } = useServices().touchSurface;
   const [registry] = useState(createTargetRegistry);
   const [tracker] = useState(() => createTapTracker(registry.findTarget));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { getAthleteRowProps } from '@/components/AthleteRow';
+import { getAthleteRowProps } from '@/components/athleteRowProps';
 import { AthleteSearchList } from '@/components/AthleteSearchList';
 import { PressableRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';

@@ -52,9 +52,9 @@ export function OfficialTimeSheet({
     const corrected = applyOfficialTime(race);
     const { shiftMs } = getRunner(corrected, runner.id);
     const runnerCount = listUnalignedRunners(corrected, runner.id).length;
-    if (shiftMs !== runner.shiftMs && runnerCount > 0)
+    if (shiftMs !== runner.shiftMs && runnerCount > 0) {
       onStep({ name: 'alignRunners', shiftMs, runnerCount });
-    else onClose();
+    } else onClose();
   }
 
   return (

@@ -7,10 +7,12 @@ import type { Race, Runner } from '@/domain/race/types';
 import { useUpdateRace } from '@/hooks/useTransaction';
 
 import { LinkAthleteSheet } from './LinkAthleteSheet';
+import { MoveSplitSheet } from './MoveSplitSheet';
 import { AlignRunnersSheet, OfficialTimeSheet } from './OfficialTimeSheets';
 import { RevertDialog } from './RevertDialog';
 import { RunnerMenuSheet } from './RunnerMenuSheet';
-import { EditSplitSheet, InsertSplitSheet, MoveSplitSheet, SplitListSheet } from './SplitSheets';
+import { SplitListSheet } from './SplitListSheet';
+import { EditSplitSheet, InsertSplitSheet } from './SplitTimeSheets';
 import type { CorrectionStep, StepProps } from './step';
 
 interface RunnerSheetsProps {

@@ -16,3 +16,5 @@ export interface StepProps {
   onStep(step: CorrectionStep): void;
   onClose(): void;
 }
+
+export type SplitStepProps = StepProps & { split: Split };

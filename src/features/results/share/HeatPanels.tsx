@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column, flexStyles, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
-import type { Race } from '@/domain/race/types';
 import { condenseRace } from '@/domain/results/splitGroups';
 import { formatTime } from '@/domain/time/formatTime';
 import { SPACING } from '@/themes/metrics';
@@ -12,6 +11,7 @@ import { createThemedStyles } from '@/themes/ThemeContext';
 import { fitCommonFontSize } from '@/themes/typography';
 
 import { CARD_BODY_SIZE } from './cardMetrics';
+import type { HeatProps } from './heatProps';
 import { ResultLine } from './ResultLine';
 
 const PANEL_PADDING = 20;
@@ -19,15 +19,15 @@ const CONTENT_WIDTH = CARD_BODY_SIZE.width - 2 * (PANEL_PADDING + 1);
 const MIN_COLUMN_COUNT = 3;
 const PREFERRED_COLUMN_COUNT = 5;
 const MAX_RUNNERS_FOR_TWO_ROWS = 3;
+/** Font sizes, as fractions of a line's height. */
+const FONT_RATIOS = { finalTime: 0.64, split: 0.38 };
+const MAX_FONT_SIZES = { finalTime: 54, split: 36 };
+const MIN_LABEL_SIZE = 11;
+/** The fraction of a cell's width that its text may fill. */
+const FILL_RATIOS = { split: 0.9, label: 0.95 };
 
 /** The body of a card for two to five runners: a panel for each. */
-export function HeatPanels({
-  race,
-  recordRunnerIds,
-}: {
-  race: Race;
-  recordRunnerIds: string[];
-}): ReactNode {
+export function HeatPanels({ race, recordRunnerIds }: HeatProps): ReactNode {
   const styles = useStyles();
   const results = condenseRace(race);
   const allGroups = results.flatMap(({ groups }) => groups);
@@ -40,13 +40,13 @@ export function HeatPanels({
   const lineHeight = CARD_BODY_SIZE.height / results.length / (rowCount + 1);
   const splitSize = fitCommonFontSize(
     allGroups.map(({ timeMs }) => formatTime(timeMs)),
-    cellWidth * 0.9,
-    Math.min(lineHeight * 0.38, 36),
+    cellWidth * FILL_RATIOS.split,
+    Math.min(lineHeight * FONT_RATIOS.split, MAX_FONT_SIZES.split),
   );
   const labelSize = fitCommonFontSize(
     allGroups.map(({ label }) => label),
-    cellWidth * 0.95,
-    Math.max(splitSize * 0.5, 11),
+    cellWidth * FILL_RATIOS.label,
+    Math.max(splitSize / 2, MIN_LABEL_SIZE),
   );
 
   return (
@@ -61,7 +61,7 @@ export function HeatPanels({
             runner={runner}
             isRecord={recordRunnerIds.includes(runner.id)}
             width={CONTENT_WIDTH}
-            timeSize={Math.min(lineHeight * 0.64, 54)}
+            timeSize={Math.min(lineHeight * FONT_RATIOS.finalTime, MAX_FONT_SIZES.finalTime)}
           />
           <Row style={styles.cells}>
             {groups.map(({ label, timeMs }) => (

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
-import type { Race } from '@/domain/race/types';
 import { condenseRace } from '@/domain/results/splitGroups';
 import { formatTime } from '@/domain/time/formatTime';
 import { SPACING } from '@/themes/metrics';
@@ -12,20 +11,20 @@ import { createThemedStyles } from '@/themes/ThemeContext';
 import { fitCommonFontSize } from '@/themes/typography';
 
 import { CARD_BODY_SIZE } from './cardMetrics';
+import type { HeatProps } from './heatProps';
 import { ResultLine } from './ResultLine';
 
 const CONTENT_WIDTH = CARD_BODY_SIZE.width - 2 * (SPACING.lg + 1);
 const LABEL_ROW_HEIGHT = 26;
 const MAX_CELL_WIDTH = 84;
+/** Font sizes, as fractions of a row's height. */
+const FONT_RATIOS = { finalTime: 0.45, split: 0.31 };
+const MAX_FONT_SIZES = { finalTime: 32, split: 20, label: 13 };
+/** The fraction of a cell's width that its text may fill. */
+const FILL_RATIOS = { split: 0.92, label: 0.95 };
 
 /** The body of a card for six to ten runners: a row for each, under one row of split labels. */
-export function HeatTable({
-  race,
-  recordRunnerIds,
-}: {
-  race: Race;
-  recordRunnerIds: string[];
-}): ReactNode {
+export function HeatTable({ race, recordRunnerIds }: HeatProps): ReactNode {
   const styles = useStyles();
   const results = condenseRace(race);
   const mostComplete = results.reduce((best, result) =>
@@ -36,8 +35,12 @@ export function HeatTable({
 
   const cell = { width: Math.min(MAX_CELL_WIDTH, CONTENT_WIDTH / labels.length) };
   const rowHeight = (CARD_BODY_SIZE.height - LABEL_ROW_HEIGHT) / results.length;
-  const labelSize = fitCommonFontSize(labels, cell.width * 0.95, 13);
-  const splitSize = fitCommonFontSize(times, cell.width * 0.92, Math.min(rowHeight * 0.31, 20));
+  const labelSize = fitCommonFontSize(labels, cell.width * FILL_RATIOS.label, MAX_FONT_SIZES.label);
+  const splitSize = fitCommonFontSize(
+    times,
+    cell.width * FILL_RATIOS.split,
+    Math.min(rowHeight * FONT_RATIOS.split, MAX_FONT_SIZES.split),
+  );
 
   return (
     <Card style={styles.table}>
@@ -55,7 +58,7 @@ export function HeatTable({
             runner={runner}
             isRecord={recordRunnerIds.includes(runner.id)}
             width={CONTENT_WIDTH}
-            timeSize={Math.min(rowHeight * 0.45, 32)}
+            timeSize={Math.min(rowHeight * FONT_RATIOS.finalTime, MAX_FONT_SIZES.finalTime)}
           />
           <Row>
             {groups.map(({ label, timeMs }) => (

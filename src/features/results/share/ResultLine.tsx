@@ -36,13 +36,15 @@ function listNotes(race: Race, runner: Runner, isRecord: boolean): Note[] {
   const missingSplits = describeMissingSplits(race, runner);
   const notes: Note[] = [];
   if (missingSplits !== null) notes.push({ text: missingSplits });
-  else if (classification)
+  else if (classification) {
     notes.push({
       text: CLASSIFICATION_NAMES[classification],
       tone: CLASSIFICATION_TONES[classification],
     });
-  if (status === 'dnf' && splits.length > 0)
+  }
+  if (status === 'dnf' && splits.length > 0) {
     notes.push({ text: `Timed to ${getSplitLabel(race, runner, splits.length)}` });
+  }
   if (isRecord) notes.push({ text: 'PR', tone: 'record' });
   return notes;
 }

@@ -30,8 +30,9 @@ interface ShareCardProps {
 }
 
 function CardBody({ race, recordRunnerIds, paceUnit }: ShareCardProps): ReactNode {
-  if (race.runners.length > MAX_PANEL_COUNT)
+  if (race.runners.length > MAX_PANEL_COUNT) {
     return <HeatTable race={race} recordRunnerIds={recordRunnerIds} />;
+  }
   if (race.runners.length > 1) return <HeatPanels race={race} recordRunnerIds={recordRunnerIds} />;
   const runner = getItem(race.runners, 0);
   return (

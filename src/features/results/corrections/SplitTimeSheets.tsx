@@ -1,23 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { RunnerChoiceSheet } from '@/components/RunnerChoiceSheet';
 import { TimeSheet } from '@/components/TimeSheet';
-import { RowGroup } from '@/components/ui/Card';
-import { PressableRow } from '@/components/ui/ListRow';
+import { FieldError } from '@/components/ui/FieldError';
 import { Menu } from '@/components/ui/Menu';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { FieldError } from '@/components/ui/TextField';
-import { deleteSplit, editSplit, insertSplit, moveSplit } from '@/domain/race/corrections';
+import { deleteSplit, editSplit, insertSplit } from '@/domain/race/corrections';
 import { suggestMissedSplitMs } from '@/domain/race/missedSplit';
 import type { Split } from '@/domain/race/types';
-import { getSplitLabel } from '@/domain/results/runnerResult';
 import { formatTime } from '@/domain/time/formatTime';
 import { useSubmission } from '@/hooks/useSubmission';
 
-import type { StepProps } from './step';
-
-type SplitStepProps = StepProps & { split: Split };
+import type { SplitStepProps, StepProps } from './step';
 
 const FIELD_LABEL = 'Time on the race clock';
 
@@ -25,25 +17,6 @@ function describeNewSplit(otherSplits: Split[], elapsedMs: number): string {
   const earlierSplits = otherSplits.filter((split) => split.elapsedMs < elapsedMs);
   const splitMs = elapsedMs - (earlierSplits.at(-1)?.elapsedMs ?? 0);
   return `That makes split ${earlierSplits.length + 1} a ${formatTime(splitMs)}.`;
-}
-
-export function SplitListSheet({ race, runner, onStep, onClose }: StepProps): ReactNode {
-  return (
-    <Sheet title="Which split?" subtitle={runner.displayName} onClose={onClose}>
-      <RowGroup>
-        {runner.splits.map((split) => (
-          <PressableRow
-            key={split.index}
-            label={`Edit split ${split.index}, ${formatTime(split.splitMs)}`}
-            title={getSplitLabel(race, runner, split.index)}
-            subtitle={`At ${formatTime(split.elapsedMs)}${split.isEdited ? ' · edited' : ''}`}
-            trailing={<Text variant="metric">{formatTime(split.splitMs)}</Text>}
-            onPress={() => onStep({ name: 'editSplit', split })}
-          />
-        ))}
-      </RowGroup>
-    </Sheet>
-  );
 }
 
 export function EditSplitSheet({
@@ -89,30 +62,6 @@ export function EditSplitSheet({
       />
       <FieldError message={deletion.errorMessage} />
     </TimeSheet>
-  );
-}
-
-export function MoveSplitSheet({
-  race,
-  runner,
-  split,
-  updateRace,
-  onClose,
-}: SplitStepProps): ReactNode {
-  const { errorMessage, submitAction } = useSubmission(onClose);
-  return (
-    <RunnerChoiceSheet
-      title="Whose split was it?"
-      subtitle={`The tap at ${formatTime(split.elapsedMs)} moves to them.`}
-      runners={race.runners.filter(({ id }) => id !== runner.id)}
-      errorMessage={errorMessage}
-      onSelect={(target) =>
-        submitAction(() =>
-          updateRace((stored) => moveSplit(stored, runner.id, split.index, target.id)),
-        )
-      }
-      onClose={onClose}
-    />
   );
 }
 

@@ -1,0 +1,6 @@
+import type { Race } from '@/domain/race/types';
+
+export interface HeatProps {
+  race: Race;
+  recordRunnerIds: string[];
+}
