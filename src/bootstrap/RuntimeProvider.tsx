@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RuntimeContext } from '@/hooks/useRuntime';
+import { selectActiveRace } from '@/stores/raceStore';
 import type { Runtime } from '@/stores/runtime';
 import { THEMES } from '@/themes/colors';
 import { ThemeContext } from '@/themes/ThemeContext';
@@ -35,8 +36,11 @@ export function RuntimeProvider({ runtime, children }: RuntimeProviderProps): Re
     () =>
       runtime.raceStore.subscribe((state, previous) => {
         const hasRaceStateChanged = state.race?.state !== previous.race?.state;
+        const hasResultChanged = state.race !== previous.race && selectActiveRace(state) === null;
         const hasSaveRecovered = previous.isSaveFailing && !state.isSaveFailing;
-        if (hasRaceStateChanged || hasSaveRecovered) void queryClient.invalidateQueries();
+        if (hasRaceStateChanged || hasResultChanged || hasSaveRecovered) {
+          void queryClient.invalidateQueries();
+        }
       }),
     [runtime, queryClient],
   );

@@ -11,7 +11,7 @@ import {
   stopRace,
 } from '@/domain/race/lifecycle';
 import { createRace, extractSetup, getRaceEpochMs, hasEnded } from '@/domain/race/race';
-import { recordTap, undoLastTap, type Tap } from '@/domain/race/taps';
+import { recordTap, restoreTap, undoLastTap, type Tap } from '@/domain/race/taps';
 import type { Race, RaceSetup, VideoClip } from '@/domain/race/types';
 import type { Clock } from '@/services/clock';
 
@@ -37,6 +37,7 @@ export interface RaceStoreState {
   /** Returns false when the tap is ignored. */
   recordTap(runnerId: string, tap: Tap): boolean;
   undoLastTap(runnerId: string): void;
+  restoreTap(runnerId: string, tap: Tap): void;
   stopRace(): void;
   /** Drops the corrections of `endedRace` and sets it running, unless a race is active. */
   resumeRace(endedRace: Race): void;
@@ -151,6 +152,7 @@ export function createRaceStore(options: RaceStoreOptions): RaceStore {
 
       recordTap: (runnerId, tap) => updateRace((race) => recordTap(race, runnerId, tap)),
       undoLastTap: (runnerId) => updateRace((race) => undoLastTap(race, runnerId)),
+      restoreTap: (runnerId, tap) => updateRace((race) => restoreTap(race, runnerId, tap)),
       stopRace: () => updateRace((race) => stopRace(race, getElapsedMs())),
       addClip: (runnerId, clip) => updateRace((race) => addClip(race, runnerId, clip)),
 

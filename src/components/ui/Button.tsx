@@ -70,6 +70,8 @@ interface TextButtonProps extends ControlProps {
   /** The visible text, when it is shorter than `label`. */
   text?: string;
   color?: ColorName;
+  /** False keeps a parent's gesture from taking over the press. */
+  cancelable?: boolean;
 }
 
 export function TextButton({ text, color = 'accentText', ...props }: TextButtonProps): ReactNode {

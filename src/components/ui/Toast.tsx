@@ -61,6 +61,8 @@ function Toast({ message, tone, actions = [] }: ToastContent): ReactNode {
           <TextButton
             key={label}
             label={label}
+            // The toast's swipe would otherwise cancel any press that moves more than 2 pt.
+            cancelable={false}
             onPress={() => {
               hideToast();
               onPress();

@@ -1,8 +1,8 @@
 import { buildReadyRace, buildStartedRace } from '@dev/sampleData/builders';
 import { OPEN_COURSE } from '@test/support/arbitraries';
 
+import { recordTap, restoreTap, undoLastTap } from './taps';
 import { createRange } from '../collections';
-import { recordTap, undoLastTap } from './taps';
 
 const RUNNER_ID = 'race-1';
 const AFTER_ONE_LAP = buildStartedRace({ runners: [{ tapsMs: [60_000] }, {}] });
@@ -63,6 +63,35 @@ describe('recordTap', () => {
       status: 'running',
       splits: [{ splitMs: 40_000 }, { splitMs: 20_000 }],
     });
+  });
+});
+
+describe('restoreTap', () => {
+  const REMOVED_SPLIT = { kind: 'split', elapsedMs: 120_000 } as const;
+
+  it.each(['finish', 'dnf'] as const)('inserts a split before a %s recorded since', (kind) => {
+    const closingTap = { kind, elapsedMs: 180_000 };
+    const expected = recordTap(
+      recordTap(AFTER_ONE_LAP, RUNNER_ID, REMOVED_SPLIT),
+      RUNNER_ID,
+      closingTap,
+    );
+
+    const actual = restoreTap(
+      recordTap(AFTER_ONE_LAP, RUNNER_ID, closingTap),
+      RUNNER_ID,
+      REMOVED_SPLIT,
+    );
+
+    expect(actual).toEqual(expected);
+  });
+
+  it('replaces a finish that was tapped again after the undo', () => {
+    const race = recordTap(AFTER_ONE_LAP, RUNNER_ID, { kind: 'finish', elapsedMs: 123_000 });
+
+    const [runner] = restoreTap(race, RUNNER_ID, { kind: 'finish', elapsedMs: 120_000 }).runners;
+
+    expect(runner.splits.map((split) => split.elapsedMs)).toEqual([60_000, 120_000]);
   });
 });
 

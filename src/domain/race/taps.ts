@@ -43,6 +43,16 @@ export function getLastTap(runner: Runner): Tap | null {
   return split ? { kind: split.isFinal ? 'finish' : 'split', elapsedMs: split.elapsedMs } : null;
 }
 
+/** Records an undone `tap` again, also when the runner has finished or dropped out since the undo. */
+export function restoreTap(race: Race, runnerId: string, tap: Tap): Race {
+  const runner = getRunner(race, runnerId);
+  const closingTap = runner.status === 'running' ? null : getLastTap(runner);
+  if (closingTap === null) return recordTap(race, runnerId, tap);
+
+  const restored = recordTap(reopenRunner(race, runner), runnerId, tap);
+  return recordTap(restored, runnerId, closingTap);
+}
+
 /** Removes the runner's last split, finish or DNF. An ended race runs again. */
 export function undoLastTap(race: Race, runnerId: string): Race {
   const runner = getRunner(race, runnerId);

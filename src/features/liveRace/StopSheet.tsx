@@ -19,6 +19,8 @@ export function StopSheet({ race, onClose }: { race: Race; onClose(): void }): R
 
   function stopRace(): void {
     onClose();
+    // An undo toast could otherwise reopen the stopped race.
+    hideToast();
     store.stopRace();
   }
 

@@ -29,7 +29,7 @@ function describeUndo(runner: Runner, tap: Tap | null): string {
 export function useRunnerActions(runnerId: string): RunnerActions {
   const { raceStore, settingsStore } = useRuntime();
   const { haptics, speech } = useServices();
-  const { getElapsedMs, recordTap, undoLastTap } = raceStore.getState();
+  const { getElapsedMs, recordTap, undoLastTap, restoreTap } = raceStore.getState();
 
   /** Reads the store, because several touches can arrive before the next render. */
   function getCurrentRace(): Race {
@@ -57,18 +57,18 @@ export function useRunnerActions(runnerId: string): RunnerActions {
     const removedTap = getLastTap(runner);
     const heldElapsedMs = getElapsedMs(monotonicMs);
 
-    function restoreTap(): void {
+    function revertUndo(): void {
       hideToast();
-      if (removedTap) recordTap(runnerId, removedTap);
+      if (removedTap) restoreTap(runnerId, removedTap);
     }
 
     function recordHoldAsSplit(): void {
-      restoreTap();
+      revertUndo();
       recordWithFeedback('split', heldElapsedMs);
     }
 
     const actions: ToastAction[] = [];
-    if (removedTap) actions.push({ label: 'Restore', onPress: restoreTap });
+    if (removedTap) actions.push({ label: 'Restore', onPress: revertUndo });
     if (race.coachMode && runner.status === 'running') {
       actions.push({ label: 'Record as split', onPress: recordHoldAsSplit });
     }
@@ -76,7 +76,7 @@ export function useRunnerActions(runnerId: string): RunnerActions {
     undoLastTap(runnerId);
     haptics.playPattern('undo');
     showToast({ message: describeUndo(runner, removedTap), actions });
-    return restoreTap;
+    return revertUndo;
   }
 
   return {

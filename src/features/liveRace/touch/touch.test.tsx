@@ -11,8 +11,9 @@ import {
   START_TARGET,
   tapLaps,
   touchTarget,
+  waitForResults,
 } from '@test/support/liveRace';
-import { pressButtons } from '@test/support/user';
+import { getButton, pressButtons, queryButton } from '@test/support/user';
 
 import { HOLD_MS } from './tapTracker';
 
@@ -143,10 +144,15 @@ describe('a hold on a card', () => {
     return device;
   }
 
-  it('removes the last tap and names it', async () => {
+  it('removes the last tap', async () => {
     const device = await holdAfterOneLap(false);
 
     expect(await readStoredTimes(device)).toEqual([[]]);
+  });
+
+  it('names the removed tap', async () => {
+    await holdAfterOneLap(false);
+
     expect(screen.getByText('Removed Maya’s split 1 at 1:00.00')).toBeOnTheScreen();
   });
 
@@ -156,6 +162,30 @@ describe('a hold on a card', () => {
     await pressButtons('Restore');
 
     expect(await readStoredTimes(device)).toEqual([[60_000]]);
+  });
+
+  it('can be restored on Results after the runner has finished', async () => {
+    const device = await holdAfterOneLap(false);
+    await touchTarget(device, 'Finish Maya Okafor', 300);
+    await waitForResults();
+
+    await pressButtons('Restore');
+
+    expect(screen.getByTestId('result-1')).toHaveTextContent(/Split 11:00\.00Split 21:02\.00/);
+  });
+
+  it('is no longer offered for restoring once the race is stopped', async () => {
+    await holdAfterOneLap(false);
+
+    await pressButtons('Stop', 'Stop race');
+
+    expect(queryButton('Restore')).toBeNull();
+  });
+
+  it('keeps a sliding finger on Restore from the toast’s swipe gesture', async () => {
+    await holdAfterOneLap(false);
+
+    expect(getButton('Restore').props.onResponderTerminationRequest()).toBe(false);
   });
 
   it('can be recorded as a split in coach mode', async () => {
