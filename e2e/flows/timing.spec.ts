@@ -95,6 +95,30 @@ test('starts while a toast is showing', async ({ page }) => {
   await expect(page.getByRole('timer')).toBeVisible();
 });
 
+test.describe('the screen', () => {
+  test.beforeEach(async ({ page }) => {
+    // Headless Chromium refuses wake locks. This one shows its state on the document's body.
+    await page.addInitScript(() => {
+      const setState = (state: string) => document.body.setAttribute('data-wake-lock', state);
+      navigator.wakeLock.request = async () => {
+        setState('held');
+        return { release: async () => setState('released') } as WakeLockSentinel;
+      };
+    });
+    await openLiveRace(page, buildHeat({ runnerCount: 1, lapCount: 4, tapCount: 0 }));
+  });
+
+  test('stays awake on Live Race', async ({ page }) => {
+    await expect(page.locator('body')).toHaveAttribute('data-wake-lock', 'held');
+  });
+
+  test('may sleep after leaving Live Race', async ({ page }) => {
+    await pressButtons(page, 'Back');
+
+    await expect(page.locator('body')).toHaveAttribute('data-wake-lock', 'released');
+  });
+});
+
 test('records a touch that just misses the edge of SPLIT', async ({ page }) => {
   await openLiveRace(page, buildHeat({ runnerCount: 10, lapCount: 4, tapCount: 0 }));
   await getButton(page, 'Split Elena Ruiz').hover();

@@ -1,5 +1,7 @@
 import { TextDecoder } from 'node:util';
 
+import { Dimensions } from 'react-native';
+
 // @exodus/bytes inspects the global decoder as it loads, and jest-expo has replaced Node's.
 Object.assign(globalThis, { TextDecoder });
 
@@ -12,10 +14,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// expo-router gives the safe area an empty frame in tests. This is the size of an iPhone.
-jest
-  .requireMock('react-native-safe-area-context')
-  .useSafeAreaFrame.mockReturnValue({ x: 0, y: 0, width: 390, height: 844 });
+// The size of an iPhone.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 // A test fails when the app logs an error or a warning.
 const logSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];

@@ -1,13 +1,14 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { Redirect } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RunnerChoiceSheet } from '@/components/RunnerChoiceSheet';
 import { flexStyles } from '@/components/ui/Flex';
 import { MaxFontScaleContext } from '@/components/ui/Text';
 import { getItem } from '@/domain/collections';
+import type { Size } from '@/domain/geometry';
 import type { Race, Runner } from '@/domain/race/types';
 import { useRaceStore, useRecordingStore } from '@/hooks/useRuntime';
 import { useServices } from '@/services/services';
@@ -25,8 +26,8 @@ import { useRaceEnd } from './useRaceEnd';
 
 function LiveRace({ race }: { race: Race }): ReactNode {
   const styles = useStyles();
-  // The safe area's frame lets the first render draw the cards before any layout event.
-  const [frame, setFrame] = useState(useSafeAreaFrame());
+  // The window's size lets the first render draw the cards before any layout event.
+  const [frame, setFrame] = useState<Size>(useWindowDimensions());
   const insets = useSafeAreaInsets();
   const { speech } = useServices();
   const isCameraOpen = useRecordingStore(selectIsCameraOpen);
