@@ -41,5 +41,6 @@ export function createPreviewServices(parameters: URLSearchParams): Services {
     createId: randomUUID,
     openConnection: () => openPreviewConnection(parameters.get('seed'), fault),
     openSystemSettings: async () => window.alert('A phone opens its settings for Bell Lap here.'),
+    setColorScheme: (scheme) => document.documentElement.style.setProperty('color-scheme', scheme),
   };
 }

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { ToastHost } from '@/components/ui/Toast';
 import { useRaceStore, useRuntime } from '@/hooks/useRuntime';
+import { useServices } from '@/services/services';
 import { selectActiveRace } from '@/stores/raceStore';
 import { useTheme } from '@/themes/ThemeContext';
 
@@ -25,8 +26,10 @@ function RaceAwareToastHost(): ReactNode {
 
 export function RootLayout(): ReactNode {
   const { colors, isDark } = useTheme();
+  const { setColorScheme } = useServices();
   useReturnToActiveRace();
   useStoreToasts();
+  useEffect(() => setColorScheme(isDark ? 'dark' : 'light'), [setColorScheme, isDark]);
 
   // The navigator's own background shows during a transition.
   return (

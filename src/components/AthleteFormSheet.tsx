@@ -20,9 +20,14 @@ interface AthleteFormSheetProps {
 
 export function AthleteFormSheet({ athlete, onSubmit, onClose }: AthleteFormSheetProps): ReactNode {
   const athletes = useAthletes().data ?? [];
-  const [name, setName] = useState(athlete?.name ?? '');
-  const [team, setTeam] = useState(athlete?.team ?? '');
-  const [bibNumber, setBibNumber] = useState(athlete?.bibNumber ?? '');
+  const initial = {
+    name: athlete?.name ?? '',
+    team: athlete?.team ?? '',
+    bibNumber: athlete?.bibNumber ?? '',
+  };
+  const [name, setName] = useState(initial.name);
+  const [team, setTeam] = useState(initial.team);
+  const [bibNumber, setBibNumber] = useState(initial.bibNumber);
   const [nameError, setNameError] = useState<string | null>(null);
   const { isBusy, errorMessage, submitAction } = useSubmission(onClose);
 
@@ -54,7 +59,9 @@ export function AthleteFormSheet({ athlete, onSubmit, onClose }: AthleteFormShee
   return (
     <Sheet
       title={athlete ? 'Edit athlete' : 'New athlete'}
-      hasUnsavedInput={name + team + bibNumber !== ''}
+      hasUnsavedInput={
+        name !== initial.name || team !== initial.team || bibNumber !== initial.bibNumber
+      }
       errorMessage={errorMessage}
       footer={<Button label="Save" isBusy={isBusy} onPress={saveAthlete} />}
       onClose={onClose}

@@ -33,7 +33,7 @@ export function useFileImport<Content>(reader: FileReader<Content>): FileImport<
 
   async function readPickedFile(): Promise<ImportState<Content>> {
     const file = await filePicker.pickFile();
-    if (file === null) return { status: 'cancelled' };
+    if (file === null) return state.status === 'ready' ? state : { status: 'cancelled' };
     try {
       reader.assertSize(file.sizeBytes);
       return {

@@ -25,6 +25,8 @@ export interface Services {
   createId(): string;
   openConnection(): Promise<SqlConnection>;
   openSystemSettings(): Promise<void>;
+  /** Sets the appearance of system views, such as the keyboard, scroll bars and the share sheet. */
+  setColorScheme(scheme: 'dark' | 'light'): void;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -15,7 +15,7 @@ jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) =>
   return { remove: () => appStateListeners.delete(listener) };
 });
 
-const backListeners = new Set<() => unknown>();
+const backListeners = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
 jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_type, listener) => {
   backListeners.add(listener);
   return { remove: () => backListeners.delete(listener) };
@@ -60,6 +60,10 @@ export async function changeAppState(state: AppStateStatus) {
 }
 
 export async function pressHardwareBack() {
-  act(() => [...backListeners].reverse().some((listener) => listener()));
+  act(() =>
+    [...backListeners]
+      .reverse()
+      .some((listener) => listener({ type: 'hardwareBackPress', timeStamp: 0 })),
+  );
   await runTimers();
 }

@@ -57,6 +57,7 @@ export async function createFakeDevice(data: Partial<Backup> = {}) {
     createId: () => `id-${(idCount += 1)}`,
     openConnection: async () => testDatabase.connection,
     openSystemSettings: jest.fn(async () => {}),
+    setColorScheme: jest.fn(),
   };
 }
 

@@ -20,8 +20,6 @@ interface OverlayProps {
   label: string;
   justify: 'center' | 'flex-end';
   panelStyle: StyleProp<ViewStyle>;
-  /** A tap on the scrim then only dismisses the keyboard, so that it loses no typed text. */
-  hasUnsavedInput?: boolean;
   children: ReactNode;
   onClose(): void;
 }
@@ -31,7 +29,6 @@ export function Overlay({
   label,
   justify,
   panelStyle,
-  hasUnsavedInput,
   children,
   onClose,
 }: OverlayProps): ReactNode {
@@ -45,6 +42,8 @@ export function Overlay({
   }));
 
   useEffect(() => {
+    // A field behind the modal would otherwise keep the focus, and its keyboard.
+    Keyboard.dismiss();
     // iOS cannot present a modal in the frame that dismisses another, as when a menu opens a dialog.
     const frame = requestAnimationFrame(() => {
       setIsPresented(true);
@@ -66,7 +65,7 @@ export function Overlay({
         aria-hidden
         tabIndex={-1}
         style={[StyleSheet.absoluteFill, styles.scrim]}
-        onPress={hasUnsavedInput ? Keyboard.dismiss : onClose}
+        onPress={onClose}
       />
       <KeyboardAvoidingView
         behavior="padding"

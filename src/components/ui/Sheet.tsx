@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/themes/metrics';
 
-import { IconButton } from './Button';
+import { Button, IconButton } from './Button';
 import { FieldError } from './FieldError';
 import { Column, flexStyles, Row } from './Flex';
 import { Overlay } from './Overlay';
@@ -15,6 +15,7 @@ interface SheetProps {
   subtitle?: string;
   /** Fills the screen and leaves scrolling to `children`, such as a long list. */
   isFullHeight?: boolean;
+  /** Closing then asks first. */
   hasUnsavedInput?: boolean;
   /** Actions that stay in view, above the keyboard. */
   footer?: ReactNode;
@@ -22,6 +23,26 @@ interface SheetProps {
   errorMessage?: string | null;
   children: ReactNode;
   onClose(): void;
+}
+
+interface DiscardPromptProps {
+  onKeep(): void;
+  onDiscard(): void;
+}
+
+/** Replaces the footer, because iOS cannot dismiss a modal together with one above it. */
+function DiscardPrompt({ onKeep, onDiscard }: DiscardPromptProps): ReactNode {
+  return (
+    <>
+      <Text role="alert" aria-live="polite" variant="rowTitle">
+        Discard what you typed?
+      </Text>
+      <Row gap="sm">
+        <Button label="Keep editing" variant="secondary" style={flexStyles.fill} onPress={onKeep} />
+        <Button label="Discard" variant="danger" style={flexStyles.fill} onPress={onDiscard} />
+      </Row>
+    </>
+  );
 }
 
 export function Sheet({
@@ -35,13 +56,19 @@ export function Sheet({
   onClose,
 }: SheetProps): ReactNode {
   const paddingBottom = useBottomMargin();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function requestClose(): void {
+    Keyboard.dismiss();
+    if (hasUnsavedInput) setIsConfirming(true);
+    else onClose();
+  }
   return (
     <Overlay
       label={title}
       justify="flex-end"
-      hasUnsavedInput={hasUnsavedInput}
       panelStyle={[styles.sheet, isFullHeight && flexStyles.fill, { paddingBottom }]}
-      onClose={onClose}
+      onClose={requestClose}
     >
       <Row align="flex-start" style={styles.header}>
         <View style={styles.titles}>
@@ -50,7 +77,7 @@ export function Sheet({
           </Text>
           {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
         </View>
-        <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
+        <IconButton icon="close" label="Close" color="textSecondary" onPress={requestClose} />
       </Row>
       {isFullHeight ? (
         <View style={[styles.content, flexStyles.fill]}>{children}</View>
@@ -66,7 +93,11 @@ export function Sheet({
       {Boolean(footer ?? errorMessage) && (
         <Column gap="sm" style={styles.footer}>
           <FieldError message={errorMessage} />
-          {footer}
+          {isConfirming ? (
+            <DiscardPrompt onKeep={() => setIsConfirming(false)} onDiscard={onClose} />
+          ) : (
+            footer
+          )}
         </Column>
       )}
     </Overlay>

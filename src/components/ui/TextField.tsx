@@ -30,7 +30,7 @@ export function TextField({
   onFocus,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -48,7 +48,6 @@ export function TextField({
           aria-label={label}
           autoCorrect={false}
           returnKeyType="done"
-          keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={1.5}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accentText}

@@ -55,6 +55,39 @@ it('keeps what was typed when saving fails', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ivy Chen');
 });
 
+describe('closing a form', () => {
+  async function closeAfterTyping() {
+    await launchRoster();
+    await pressButtons('Add athlete');
+    await fillField('Name', 'Ivy Chen');
+    await pressButtons('Close');
+  }
+
+  it('keeps the typed text on Keep editing', async () => {
+    await closeAfterTyping();
+
+    await pressButtons('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ivy Chen');
+  });
+
+  it('drops the typed text on Discard', async () => {
+    await closeAfterTyping();
+
+    await pressButtons('Discard');
+
+    expect(screen.queryByLabelText('Name')).toBeNull();
+  });
+
+  it('asks nothing when an athlete is unchanged', async () => {
+    await launchRoster();
+
+    await pressButtons('Maya Okafor', 'Edit', 'Close');
+
+    expect(screen.queryByLabelText('Name')).toBeNull();
+  });
+});
+
 it('searches without regard to accents', async () => {
   await launchRoster();
 

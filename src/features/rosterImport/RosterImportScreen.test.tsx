@@ -5,7 +5,7 @@ import { createRange } from '@/domain/collections';
 import type { PickedFile } from '@/services/files';
 import { launchApp } from '@test/support/app';
 import { createPickedFile } from '@test/support/fakeDevice';
-import { pressButtons } from '@test/support/user';
+import { getButton, pressButtons } from '@test/support/user';
 
 async function pickRosterFile(file: PickedFile | null) {
   const device = await launchApp('/roster');
@@ -70,6 +70,15 @@ it.each([
   await pickRosterFile(file);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it('keeps the preview when changing the file is cancelled', async () => {
+  const { filePicker } = await pickRosterFile(createRosterFile(3));
+  filePicker.pickFile.mockResolvedValue(null);
+
+  await pressButtons(/^Change file/);
+
+  expect(getButton('Import 3 athletes')).toBeOnTheScreen();
 });
 
 it('imports no row when the write fails', async () => {

@@ -42,6 +42,14 @@ it('applies the theme after a relaunch', async () => {
   });
 });
 
+it('gives the system’s sheets and keyboard the chosen theme', async () => {
+  const { setColorScheme } = await launchApp('/settings');
+
+  await selectOption('Daylight');
+
+  expect(setColorScheme.mock.calls).toEqual([['dark'], ['light']]);
+});
+
 it('speaks a sample at the chosen rate', async () => {
   const { speech } = await launchApp('/settings');
 

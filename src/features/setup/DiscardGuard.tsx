@@ -3,15 +3,17 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState, type ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useRuntime } from '@/hooks/useRuntime';
 
-/** Asks before Back, by button or gesture, loses what the user entered. */
+/** Asks before leaving the screen, by button or gesture, loses what the user entered. */
 export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }): ReactNode {
   const navigation = useNavigation();
+  const { raceStore } = useRuntime();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
-    // Start replaces this screen with Live Race, which needs no question.
-    if (action.type === 'REPLACE') navigation.dispatch(action);
+    // After Start, the input lives on in the ready race.
+    if (raceStore.getState().race?.state === 'ready') navigation.dispatch(action);
     else setBlockedAction(action);
   });
 

@@ -99,14 +99,29 @@ it('does not start without a runner', async () => {
   expect(screen.getByText('Add at least one runner.')).toBeOnTheScreen();
 });
 
-it('does not start while another race runs', async () => {
-  const device = await launchRunningRace();
-  await pressButtons('Back');
-  await openTab('History');
-  await pressButtons('New race');
+describe('while another race runs', () => {
+  async function openSetupDuringRace() {
+    const device = await launchRunningRace();
+    await pressButtons('Back');
+    await openTab('History');
+    await pressButtons('New race');
+    return device;
+  }
 
-  expect(await startWithRunner(device)).toMatchObject({ id: 'race' });
-  expect(screen.getByText('Another race is still running.')).toBeOnTheScreen();
+  it('does not start', async () => {
+    const device = await openSetupDuringRace();
+
+    expect(await startWithRunner(device)).toMatchObject({ id: 'race' });
+    expect(screen.getByText('Another race is still running.')).toBeOnTheScreen();
+  });
+
+  it('asks before going to that race discards the setup', async () => {
+    await startWithRunner(await openSetupDuringRace());
+
+    await pressButtons('Go to race');
+
+    expect(screen.getByText('Discard this setup?')).toBeOnTheScreen();
+  });
 });
 
 it('refuses the same name twice', async () => {
@@ -138,12 +153,18 @@ it('sets the lane order', async () => {
   ]);
 });
 
-it('asks before Back discards typed runners', async () => {
+it('keeps typed runners when Back is cancelled', async () => {
   await launchApp('/setup');
   await addTypedRunners('Ivy');
 
   await pressButtons('Back', 'Keep editing');
+
   expect(getButton('Remove Ivy')).toBeOnTheScreen();
+});
+
+it('leaves when discarding is confirmed', async () => {
+  await launchApp('/setup');
+  await addTypedRunners('Ivy');
 
   await pressButtons('Back', 'Discard');
   expect(getButton('New race')).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
+import { Appearance } from 'react-native';
 
 import { deviceAudioSession } from './audioSession';
 import { deviceCamera } from './camera';
@@ -33,5 +34,6 @@ export function createDeviceServices(): Services {
     createId: randomUUID,
     openConnection: openDeviceConnection,
     openSystemSettings: openSettings,
+    setColorScheme: Appearance.setColorScheme,
   };
 }
