@@ -107,30 +107,42 @@ test('6. the race finishes and opens Results after the last runner', async () =>
   expect(screen.getByRole('heading', { name: 'Results' })).toBeOnTheScreen();
 });
 
-test('7. a split is spoken, and the next tap registers while it plays', async () => {
-  const device = await launchRunningRace({ voiceOn: true, runners: [{}, {}] });
-  device.speech.speakText.mockReturnValue(new Promise(() => {}));
+test('7. a split is spoken', async () => {
+  const device = await launchRunningRace({ voiceOn: true });
 
   await tapLaps(device, 'Maya Okafor', [72_400]);
+
   expect(device.speech.speakText).toHaveBeenCalledWith('Maya, seventy-two point four', 1);
+});
+
+test('7. the next tap registers while speech plays', async () => {
+  const device = await launchRunningRace({ voiceOn: true, runners: [{}, {}] });
+  device.speech.speakText.mockReturnValue(new Promise(() => {}));
+  await tapLaps(device, 'Maya Okafor', [72_400]);
 
   await tapLaps(device, 'Elena Ruiz', [200]);
+
   expect(await readStoredTimes(device)).toEqual([[72_400], [72_600]]);
 });
 
-test('8. a roster file is previewed and its valid rows are imported', async () => {
-  const device = await launchApp('/roster', { athletes: [buildAthlete('Maya Okafor')] });
-  device.filePicker.pickFile.mockResolvedValue(
-    createPickedFile('name,bib\nIvy,1\n,2\nNoor,3\nMAYA OKAFOR,4\nWren,5'),
-  );
+describe('8. a roster file with an empty name and a duplicate', () => {
+  beforeEach(async () => {
+    const device = await launchApp('/roster', { athletes: [buildAthlete('Maya Okafor')] });
+    device.filePicker.pickFile.mockResolvedValue(
+      createPickedFile('name,bib\nIvy,1\n,2\nNoor,3\nMAYA OKAFOR,4\nWren,5'),
+    );
+    await pressButtons('Import CSV');
+  });
 
-  await pressButtons('Import CSV');
-  for (const label of ['3 valid', '1 rejected', '1 skipped']) {
+  test.each(['3 valid', '1 rejected', '1 skipped'])('is previewed with %s', (label) => {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
-  }
+  });
 
-  await pressButtons('Import 3 athletes');
-  expect(screen.getByText('4 athletes')).toBeOnTheScreen();
+  test('adds its valid rows on Import', async () => {
+    await pressButtons('Import 3 athletes');
+
+    expect(screen.getByText('4 athletes')).toBeOnTheScreen();
+  });
 });
 
 test('9. the CSV export has one row per split', async () => {
@@ -153,32 +165,55 @@ test('9. the CSV export has one row per split', async () => {
   ]);
 });
 
-test.each(['camera', 'microphone'] as const)(
-  '10. a denied %s links to settings while timing goes on',
-  async (permission) => {
+describe.each(['camera', 'microphone'] as const)('10. a denied %s', (permission) => {
+  async function requestRecording() {
     const device = await launchRunningRace();
     device.camera.permission = `${permission}-denied`;
-
     await pressButtons('Record video');
+    return device;
+  }
+
+  test('is named in a toast', async () => {
+    await requestRecording();
+
     expect(screen.getByText(`Allow ${permission} access to record video.`)).toBeOnTheScreen();
+  });
+
+  test('links to the system settings', async () => {
+    const device = await requestRecording();
 
     await pressButtons('Open Settings');
-    await advanceClock(device, 30_000);
+
     expect(device.openSystemSettings).toHaveBeenCalled();
+  });
+
+  test('leaves the clock running', async () => {
+    const device = await requestRecording();
+
+    await advanceClock(device, 30_000);
+
     expect(screen.getByRole('timer')).toHaveTextContent('0:30.00');
-  },
-);
+  });
+});
 
-test('11. an archived race moves to Restore Center and back', async () => {
-  await launchApp('/history', { races: [buildEndedRace()] });
+describe('11. an archived race', () => {
+  beforeEach(async () => {
+    await launchApp('/history', { races: [buildEndedRace()] });
+    await runAccessibilityAction('County Final', 'Archive');
+  });
 
-  await runAccessibilityAction('County Final', 'Archive');
-  expect(queryButton('County Final')).toBeNull();
+  test('is gone from History', () => {
+    expect(queryButton('County Final')).toBeNull();
+  });
 
-  await openTab('Settings');
-  await pressButtons('Restore Center', 'Restore County Final', 'Back');
-  await openTab('History');
-  expect(getButton('County Final')).toBeOnTheScreen();
+  test('returns to History through Restore Center', async () => {
+    await openTab('Settings');
+
+    await pressButtons('Restore Center', 'Restore County Final', 'Back');
+    await openTab('History');
+
+    expect(getButton('County Final')).toBeOnTheScreen();
+  });
 });
 
 test('12. a relaunch resumes the running race', async () => {

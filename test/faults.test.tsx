@@ -68,6 +68,11 @@ async function startSimulation(setup: ValueOf<typeof setupArbitrary>) {
     getClockErrorMs: () => getStore().getElapsedMs() - trueElapsedMs,
     readStoredRace: () => getRace(device.connection, getMemoryRace().id),
     changeClock: clock.shiftWallClock,
+    /** True when the race is running in memory and on disk, so that a relaunch resumes it. */
+    async isRaceRunning() {
+      const storedRace = await getRace(device.connection, getMemoryRace().id);
+      return getMemoryRace().state === 'running' && storedRace?.state === 'running';
+    },
     async sleepDevice(durationMs: number) {
       await sleepInBackground(durationMs);
       runtime.handleAppStateChange('active');
@@ -127,14 +132,9 @@ it('loses no committed tap and no time in 200 races with kills, sleeps, clock ch
           simulation.changeClock(sizeMs - HOUR_MS);
           hasClockChanged = true;
         }
-        // No relaunch can know of a clock change that the disk refused to record.
-        const isRecoverable = !(hasClockChanged && faults.areWritesFailing);
-        if (
-          kind === 'kill' &&
-          isRecoverable &&
-          getMemoryRace().state === 'running' &&
-          (await simulation.readStoredRace())?.state === 'running'
-        ) {
+        // No relaunch can detect a clock change whose write failed.
+        const isClockChangeUnsaved = hasClockChanged && faults.areWritesFailing;
+        if (kind === 'kill' && !isClockChangeUnsaved && (await simulation.isRaceRunning())) {
           await simulation.killAndRelaunch(sizeMs);
           hasClockChanged = false;
           expect(getMemoryRace().runners).toEqual(committedRunners);

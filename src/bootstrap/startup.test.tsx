@@ -5,16 +5,28 @@ import { launchApp, relaunchApp } from '@test/support/app';
 import { advanceClock, launchRunningRace } from '@test/support/liveRace';
 import { getButton, pressButtons } from '@test/support/user';
 
-it('opens the same data when an unreadable database is retried', async () => {
-  const device = await launchApp('/', { races: [buildEndedRace()] });
-  device.faults.areReadsFailing = true;
-  await relaunchApp(device);
-  expect(screen.getByText('Couldn’t open your races')).toBeOnTheScreen();
+describe('an unreadable database', () => {
+  async function launchWithFailingReads() {
+    const device = await launchApp('/', { races: [buildEndedRace()] });
+    device.faults.areReadsFailing = true;
+    await relaunchApp(device);
+    return device;
+  }
 
-  device.faults.areReadsFailing = false;
-  await pressButtons('Try again');
+  it('gets an error screen', async () => {
+    await launchWithFailingReads();
 
-  expect(getButton('County Final')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t open your races')).toBeOnTheScreen();
+  });
+
+  it('opens with the same data on a retry', async () => {
+    const { faults } = await launchWithFailingReads();
+    faults.areReadsFailing = false;
+
+    await pressButtons('Try again');
+
+    expect(getButton('County Final')).toBeOnTheScreen();
+  });
 });
 
 it('asks for an update when the database is newer', async () => {

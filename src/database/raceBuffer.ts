@@ -21,6 +21,9 @@ export function createRaceBuffer(database: Database): RaceBuffer {
   let lastWrittenRace: Race | null = null;
 
   async function writeStagedChanges(): Promise<void> {
+    // A change stays staged until its write commits, so an empty buffer has no write to wait for.
+    if (stagedRaces.size === 0) return;
+
     let changes: [string, Race | null][] = [];
     await database.runTransaction(async (connection) => {
       changes = [...stagedRaces];

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/formatTime';
 import { RETRY_DELAY_MS } from '@/stores/raceStore';
-import { changeAppState, relaunchApp, runTimers } from '@test/support/app';
+import { changeAppState, launchApp, relaunchApp, runTimers } from '@test/support/app';
 import {
   advanceClock,
   launchRunningRace,
@@ -77,13 +77,15 @@ describe('a failed write', () => {
     return device;
   }
 
-  it('shows a toast and keeps the tap on the card', async () => {
+  it.each([
+    ['shows a toast', /Couldn’t save the race/],
+    ['keeps the tap on the card', '1/4'],
+  ])('%s', async (_title, expected) => {
     const device = await launchWithFailingWrites();
 
     await tapLaps(device, 'Maya Okafor', [60_000]);
 
-    expect(screen.getByText(/Couldn’t save the race/)).toBeOnTheScreen();
-    expect(screen.getByText('1/4')).toBeOnTheScreen();
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   it('is repaired by the next tap', async () => {
@@ -104,6 +106,24 @@ describe('a failed write', () => {
     await runTimers(RETRY_DELAY_MS);
 
     expect((await readStoredRace(device)).state).toBe('finished');
+  });
+
+  it('is not reported when there was nothing to write', async () => {
+    const { faults } = await launchApp();
+    faults.areWritesFailing = true;
+
+    await changeAppState('active');
+
+    expect(screen.queryByText(/Couldn’t save the race/)).toBeNull();
+  });
+
+  it('stays visible on Results', async () => {
+    const device = await launchWithFailingWrites();
+
+    await touchTarget(device, 'Finish Maya Okafor', 60_000);
+    await waitForResults();
+
+    expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
   });
 
   it('still opens complete results', async () => {

@@ -119,14 +119,20 @@ describe('when the race ends', () => {
     return device;
   }
 
-  it('records five more seconds, then opens Results with the clip', async () => {
+  it('is still recording just under five seconds later', async () => {
     await finishWhileRecording();
 
     await runTimers(RECORDING_STOP_DELAY_MS - 500);
-    expect(getButton('End clip')).toBeOnTheScreen();
 
-    await runTimers(500);
+    expect(getButton('End clip')).toBeOnTheScreen();
+  });
+
+  it('opens Results with the clip after five seconds', async () => {
+    await finishWhileRecording();
+
+    await runTimers(RECORDING_STOP_DELAY_MS);
     await waitForResults();
+
     expect(getButton('Export video')).toBeOnTheScreen();
   });
 

@@ -22,6 +22,7 @@ import { RunnerResultCard } from './RunnerResultCard';
 import { ShareBar } from './share/ShareBar';
 import { useRaceSharing } from './share/useRaceSharing';
 import type { SplitView } from './SplitGrid';
+import { UnsavedRaceWarning } from './UnsavedRaceWarning';
 
 const SPLIT_VIEW_OPTIONS: Option<SplitView>[] = [
   { value: 'splitMs', label: 'Lap' },
@@ -79,6 +80,7 @@ export function RaceResults({ race }: { race: Race }): ReactNode {
         ListHeaderComponent={
           <Column gap="sm">
             <RaceTitle race={race} />
+            <UnsavedRaceWarning />
             <ResumeRaceRow race={race} />
             {maxSplitCount > 1 && (
               <Segments

@@ -81,7 +81,8 @@ export function ClipPreview({
           onPress={isPlaying ? pausePlayback : startPlayback}
         />
         <Slider
-          aria-label="Position"
+          // The slider passes its props straight to a native view, which ignores `aria-label`.
+          accessibilityLabel="Position"
           value={clipMs}
           maximumValue={durationMs}
           minimumTrackTintColor={colors.accent}

@@ -99,13 +99,21 @@ it('shows progress while it renders', async () => {
   expect(screen.getByRole('progressbar', { name: 'Rendering video' })).toHaveTextContent(/[56]\d%/);
 });
 
-it('shares the rendered file and deletes the overlay’s images', async () => {
+it('shares the rendered file', async () => {
   const device = await launchVideoExport();
 
   await startRendering(device);
   await runTimers(FAKE_RENDER_MS);
 
   expect(device.shareSheet.shareFile).toHaveBeenCalledWith(EXPORT_URI, 'mp4');
+});
+
+it('deletes the overlay’s images after the render', async () => {
+  const device = await launchVideoExport();
+
+  await startRendering(device);
+  await runTimers(FAKE_RENDER_MS);
+
   expect([...device.fileStorage.files.keys()]).toEqual([...CLIP_URIS, EXPORT_URI]);
 });
 
@@ -132,6 +140,32 @@ it('offers Export again after a failed render', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be made/);
   expect(getButton('Export')).toBeEnabled();
+});
+
+it('shares a rendered video although its path cannot be stored', async () => {
+  const device = await launchVideoExport();
+  await startRendering(device);
+  device.faults.areWritesFailing = true;
+
+  await runTimers(FAKE_RENDER_MS);
+
+  expect(device.shareSheet.shareFile).toHaveBeenCalledWith(EXPORT_URI, 'mp4');
+});
+
+it('reports a failed share as such, and not as a failed render', async () => {
+  const device = await launchVideoExport();
+  device.shareSheet.shareFile.mockRejectedValue(new Error('No activity found'));
+
+  await startRendering(device);
+  await runTimers(FAKE_RENDER_MS);
+
+  expect(screen.getByText(/Couldn’t share that/)).toBeOnTheScreen();
+});
+
+it('labels the native slider, which does not read aria-label', async () => {
+  await launchVideoExport();
+
+  expect(screen.getByLabelText('Position')).toHaveProp('accessibilityLabel', 'Position');
 });
 
 it('says how much storage is missing', async () => {

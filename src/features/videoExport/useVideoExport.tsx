@@ -6,7 +6,8 @@ import { getImageKey, type Layer } from '@/domain/overlay/layer';
 import { getClipDirectory, updateClip } from '@/domain/race/clips';
 import { createRaceFileName } from '@/domain/results/fileName';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
-import { useUpdateRace } from '@/hooks/useTransaction';
+import { showExportError } from '@/hooks/useFileExport';
+import { showWriteError, useUpdateRace } from '@/hooks/useTransaction';
 import { useServices } from '@/services/services';
 import type { RenderRequest } from '@/services/video';
 
@@ -101,8 +102,8 @@ export function useVideoExport(
     await renderVideo(outputUri, controller.signal);
     await updateRace((stored) =>
       updateClip(stored, runner.id, clip.id, (storedClip) => ({ ...storedClip, exportedPath })),
-    );
-    await shareSheet.shareFile(outputUri, 'mp4');
+    ).catch(showWriteError);
+    await shareSheet.shareFile(outputUri, 'mp4').catch(showExportError);
   }
 
   function showFailure(error: unknown): void {

@@ -16,7 +16,8 @@ function getActivationProps(label: string, isEnabled: boolean, onActivate: () =>
     role: 'button',
     'aria-label': label,
     'aria-disabled': !isEnabled,
-    accessibilityActions: [{ name: 'activate' }],
+    // VoiceOver lists each action, by its name when it has no label.
+    accessibilityActions: [{ name: 'activate', label }],
     onAccessibilityTap: onActivate,
     onAccessibilityAction: onActivate,
   };
@@ -53,13 +54,18 @@ export function TapButton({
     onPressedChange: (isPressed) => pressedOpacity.set(isPressed ? 1 : 0),
   };
 
+  const activationProps =
+    label === undefined
+      ? null
+      : getActivationProps(label, isEnabled, () => onPress(clock.getMonotonicMs()));
+
   return (
     <TargetView
       testID={testID}
       hitMargin={hitMargin}
       target={isEnabled ? target : null}
       style={[styles.button, flexStyles.center, style]}
-      {...(label && getActivationProps(label, isEnabled, () => onPress(clock.getMonotonicMs())))}
+      {...activationProps}
     >
       {children}
       <Animated.View style={[flexStyles.decoration, styles.pressed, pressedStyle]} />
