@@ -11,6 +11,8 @@ const VIEWPORTS = [
   { width: 390, height: 771 },
   { width: 430, height: 847 },
   { width: 820, height: 1144 },
+  // Android 16 and iPadOS 26 can rotate an app on a tablet although it asks for portrait.
+  { width: 1180, height: 776 },
 ];
 
 /** Returns the texts of a card that reach outside its figures or buttons. */

@@ -28,6 +28,12 @@ describe('a card', () => {
     expect(screen.queryByText('Projected')).toBeNull();
   });
 
+  it('shows the average in place of the projection after the finish', async () => {
+    await launchRunningRace({ course: buildLaps(2), runners: [{ tapsMs: [60_000, 122_000] }, {}] });
+
+    expect(screen.getByTestId('card-1')).toHaveTextContent(/Average1:01\.00/);
+  });
+
   it.each([
     ['Faster', [62_000, 122_000]],
     ['Bell lap', [62_000, 122_000, 183_000]],

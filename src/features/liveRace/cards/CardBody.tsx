@@ -9,7 +9,7 @@ export const UNDO_ACTION = { name: 'undo', label: 'Undo last tap' };
 
 interface CardBodyProps {
   card: CardProps;
-  style: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 

@@ -1,48 +1,41 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { LaneBadge } from '@/components/LaneBadge';
-import { flexStyles, Row } from '@/components/ui/Flex';
-import { Text } from '@/components/ui/Text';
 import { clampValue } from '@/domain/collections';
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/themes/metrics';
-import { fitFontSize } from '@/themes/typography';
+import { MIN_TARGET_SIZE, RADIUS } from '@/themes/metrics';
 
 import { CardBody } from './CardBody';
 import { FinishButton, SplitButton } from './CardButtons';
 import type { CardProps } from './cardContent';
 import { CardFrame } from './CardFrame';
-import { RunnerClock } from './RunnerClock';
-import { ShortProjection } from './ShortProjection';
-import { StatusLabel } from './StatusLabel';
+import { scaleSizes } from './scaleSizes';
+import { ThreeLineFigures } from './ThreeLineFigures';
+import { TwoLineFigures } from './TwoLineFigures';
 
-/** The card size for which the sizes below are written. */
-const DESIGN_SIZE = { width: 374, height: 50 };
-const MIN_HEIGHT_FOR_THREE_LINES = 98;
+/** The card's smallest width, and each layout's smallest height, at which text has a scale of 1. */
+const DESIGN_WIDTH = 374;
+const DESIGN_HEIGHTS = { twoLines: 50, threeLines: 88 };
+const MAX_SCALE = 1.6;
+/** Three lines are used while they keep this fraction of the scale that two lines would have. */
+const MIN_THREE_LINE_RATIO = 0.88;
+/** Fractions of the card's width. */
+const WIDTH_RATIOS = { finish: 0.13, narrowSplit: 0.21, wideSplit: 0.25, splitText: 0.19 };
+const BUTTON_TEXT_SIZES = { finish: 14, split: 22 };
+const MAX_BUTTON_INSET = 6;
 const MAX_FULL_NAME_LENGTH = 13;
 
 /** The standard card for a large heat: figures on the left, buttons on the right. */
 export function CompactCard({ shortName, ...card }: CardProps & { shortName: string }): ReactNode {
-  const { runner, content, width, height } = card;
-  const scale = Math.min(width / DESIGN_SIZE.width, height / DESIGN_SIZE.height, 1.6);
-  const hasThreeLines = height >= MIN_HEIGHT_FOR_THREE_LINES * scale;
-  const inset = clampValue(Math.floor((height - MIN_TARGET_SIZE) / 3), 0, 6);
-  const borderRadius = RADIUS.control - inset / 2;
+  const { runner, width, height } = card;
+  const twoLineScale = Math.min(width / DESIGN_WIDTH, height / DESIGN_HEIGHTS.twoLines, MAX_SCALE);
+  const threeLineScale = Math.min(twoLineScale, height / DESIGN_HEIGHTS.threeLines);
+  const hasThreeLines = threeLineScale >= twoLineScale * MIN_THREE_LINE_RATIO;
 
-  const clock = <RunnerClock runner={runner} size={16 * scale} color="textSecondary" />;
-  const lapCount = (
-    <Text variant="metric" size={(hasThreeLines ? 24 : 16) * scale}>
-      {content.lapCount}
-    </Text>
-  );
-  const lastSplit = (
-    <Text
-      variant="metric"
-      size={hasThreeLines ? 32 * scale : fitFontSize(content.lastSplit, 74 * scale, 22 * scale)}
-    >
-      {content.lastSplit}
-    </Text>
-  );
+  const name = runner.displayName.length <= MAX_FULL_NAME_LENGTH ? runner.displayName : shortName;
+  const textSizes = scaleSizes(BUTTON_TEXT_SIZES, twoLineScale);
+  const widths = scaleSizes(WIDTH_RATIOS, width);
+  const inset = clampValue(Math.floor((height - MIN_TARGET_SIZE) / 3), 0, MAX_BUTTON_INSET);
+  const buttonStyle = { marginVertical: inset, borderRadius: RADIUS.control - inset / 2 };
 
   return (
     <CardFrame
@@ -50,78 +43,32 @@ export function CompactCard({ shortName, ...card }: CardProps & { shortName: str
       borderRadius={RADIUS.control}
       style={[styles.frame, { paddingRight: inset }]}
     >
-      <CardBody card={card} style={[styles.body, hasThreeLines && styles.tallBody]}>
-        <Row style={styles.nameRow}>
-          <LaneBadge lane={runner.lane} size={20 * scale} />
-          <Text
-            variant="strong"
-            size={(hasThreeLines ? 16 : 14) * scale}
-            numberOfLines={1}
-            style={flexStyles.fill}
-          >
-            {runner.displayName.length <= MAX_FULL_NAME_LENGTH ? runner.displayName : shortName}
-          </Text>
-          {!hasThreeLines && lapCount}
-          {clock}
-        </Row>
-        {hasThreeLines && (
-          <Row align="baseline" justify="space-between">
-            {lastSplit}
-            {lapCount}
-          </Row>
+      <CardBody card={card}>
+        {hasThreeLines ? (
+          <ThreeLineFigures card={card} name={name} scale={threeLineScale} />
+        ) : (
+          <TwoLineFigures
+            card={card}
+            name={name}
+            scale={twoLineScale}
+            hasStatusIcon={width >= DESIGN_WIDTH}
+          />
         )}
-        <Row style={styles.figureRow}>
-          {!hasThreeLines && lastSplit}
-          <Row justify="space-between" style={flexStyles.fill}>
-            <ShortProjection
-              content={content}
-              size={
-                hasThreeLines
-                  ? 19 * scale
-                  : fitFontSize(content.projection ?? '', 58 * scale, 15 * scale)
-              }
-            />
-            <StatusLabel
-              status={content.status}
-              size={(hasThreeLines ? 12 : 11) * scale}
-              hasIcon={hasThreeLines || width >= DESIGN_SIZE.width}
-            />
-          </Row>
-        </Row>
       </CardBody>
       <FinishButton
         card={card}
-        textSize={14 * scale}
-        style={{
-          width: Math.max(MIN_TARGET_SIZE, width * 0.13),
-          marginVertical: inset,
-          borderRadius,
-        }}
+        textSize={textSizes.finish}
+        style={[buttonStyle, { width: Math.max(MIN_TARGET_SIZE, widths.finish) }]}
       />
       <SplitButton
         card={card}
-        textSize={22 * scale}
-        textWidth={width * 0.19}
+        textSize={textSizes.split}
+        textWidth={widths.splitText}
         hitMargin={inset}
-        style={{
-          width: width * (hasThreeLines ? 0.27 : 0.21),
-          marginVertical: inset,
-          borderRadius,
-        }}
+        style={[buttonStyle, { width: hasThreeLines ? widths.wideSplit : widths.narrowSplit }]}
       />
     </CardFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { flexDirection: 'row', gap: 6 },
-  body: { justifyContent: 'center', paddingLeft: SPACING.sm },
-  tallBody: {
-    justifyContent: 'space-evenly',
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.xs,
-    paddingTop: SPACING.xs,
-  },
-  nameRow: { gap: 6 },
-  figureRow: { gap: SPACING.sm },
-});
+const styles = StyleSheet.create({ frame: { flexDirection: 'row', gap: 6 } });

@@ -4,20 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import { getLineColor } from '@/components/raceAppearance';
 import { Row } from '@/components/ui/Flex';
 import { createRange } from '@/domain/collections';
+import type { Course } from '@/domain/course/course';
 import type { Runner } from '@/domain/race/types';
 import { useTheme } from '@/themes/ThemeContext';
 
-const MAX_SEGMENT_COUNT = 25;
-
 interface LapProgressProps {
+  course: Course;
   runner: Runner;
-  totalLaps: number;
+  maxSegmentCount?: number;
 }
 
 /** One segment for each lap, or for several laps in a long race. */
-export function LapProgress({ runner, totalLaps }: LapProgressProps): ReactNode {
+export function LapProgress({
+  course: { totalLaps },
+  runner,
+  maxSegmentCount = 25,
+}: LapProgressProps): ReactNode {
   const theme = useTheme();
-  const segmentCount = Math.min(totalLaps, MAX_SEGMENT_COUNT);
+  if (totalLaps === null) return null;
+  const segmentCount = Math.min(totalLaps, maxSegmentCount);
   const filledCount = Math.floor((runner.splits.length * segmentCount) / totalLaps);
   return (
     <Row style={styles.row}>

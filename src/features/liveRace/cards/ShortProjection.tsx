@@ -6,9 +6,11 @@ import { Text } from '@/components/ui/Text';
 import { getGoalStatus, type GoalStatus } from '@/domain/pace/projection';
 import { formatDifference } from '@/domain/time/formatTime';
 import { TONES } from '@/themes/colors';
+import { fitFontSize } from '@/themes/typography';
 
 import type { CardContent } from './cardContent';
 
+const LABEL_RATIO = 0.68;
 const GOAL_SIGNS: Record<GoalStatus, string> = { ahead: '−', level: '±', behind: '+' };
 
 interface GoalDifferenceProps {
@@ -27,16 +29,23 @@ export function GoalDifference({ differenceMs, size }: GoalDifferenceProps): Rea
 
 interface ShortProjectionProps {
   content: CardContent;
-  size: number;
+  maxSize: number;
+  /** The text shrinks until the projected time fits this width. */
+  maxTimeWidth?: number;
 }
 
 /** Shows "Proj 10:18.44", or with a goal "10:18.44 −3.3", where minus is ahead of goal pace. */
-export function ShortProjection({ content, size }: ShortProjectionProps): ReactNode {
+export function ShortProjection({
+  content,
+  maxSize,
+  maxTimeWidth = Infinity,
+}: ShortProjectionProps): ReactNode {
   const { projection, goalDifferenceMs } = content;
+  const size = fitFontSize(projection ?? '', maxTimeWidth, maxSize);
   return (
     <Row align="baseline" style={{ gap: size / 4 }}>
       {projection !== null && goalDifferenceMs === null && (
-        <Text variant="caption" size={Math.round(size * 0.68)} color="textMuted">
+        <Text variant="caption" size={Math.round(size * LABEL_RATIO)} color="textMuted">
           Proj
         </Text>
       )}

@@ -41,6 +41,13 @@ export interface CardProps {
   height: number;
 }
 
+export interface FiguresProps {
+  card: CardProps;
+  /** The runner's name, shortened to fit. */
+  name: string;
+  scale: number;
+}
+
 export const NO_VALUE = '--';
 
 const TRENDS: Record<PaceChange, CardStatus> = {
