@@ -26,7 +26,7 @@ export function AthleteSearchList({ renderAthlete }: AthleteSearchListProps): Re
       <EmptyState
         icon="people"
         title="Your roster is empty"
-        message="Athletes that you add on the Roster tab appear here."
+        message="Add or import athletes on the Roster tab. Until then, typing a runner’s name works too."
       />
     );
   }

@@ -1,8 +1,9 @@
 import { useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 
-import { MIN_TARGET_SIZE, RADIUS } from '@/themes/metrics';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/themes/metrics';
 import { createThemedStyles } from '@/themes/ThemeContext';
+import { TIME_INPUT_TEXT_STYLE } from '@/themes/typography';
 
 import { flexStyles } from './ui/Flex';
 import { Text } from './ui/Text';
@@ -31,6 +32,7 @@ export function TimeField({ value, onChangeText, ...props }: TimeFieldProps): Re
       ref={inputRef}
       inputMode="decimal"
       placeholder="0:00.00"
+      textStyle={TIME_INPUT_TEXT_STYLE}
       value={value}
       onChangeText={onChangeText}
       onSelectionChange={({ nativeEvent }) => {
@@ -42,7 +44,9 @@ export function TimeField({ value, onChangeText, ...props }: TimeFieldProps): Re
           style={[styles.colonKey, flexStyles.center]}
           onPress={insertColon}
         >
-          <Text variant="heading">:</Text>
+          <Text variant="heading" style={styles.colon}>
+            :
+          </Text>
         </Touchable>
       }
       {...props}
@@ -54,8 +58,10 @@ const useStyles = createThemedStyles((colors) => ({
   colonKey: {
     width: 60,
     height: MIN_TARGET_SIZE,
-    marginRight: 2,
-    borderRadius: RADIUS.control - 3,
+    marginRight: SPACING.sm,
+    borderRadius: RADIUS.small,
     backgroundColor: colors.surfaceRaised,
   },
+  // The glyph sits on the baseline, below the middle of its line.
+  colon: { paddingBottom: SPACING.sm },
 }));

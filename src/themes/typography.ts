@@ -62,6 +62,13 @@ export function getTextStyle(variant: TextVariant, size?: number): TextStyle {
 /** A line height would misplace the text of a single-line input on iOS. */
 export const INPUT_TEXT_STYLE: TextStyle = { fontFamily: 'Manrope_700Bold', fontSize: 16 };
 
+export const TIME_INPUT_TEXT_STYLE: TextStyle = {
+  fontFamily: 'BarlowCondensed_600SemiBold',
+  fontSize: 34,
+  fontVariant: ['tabular-nums'],
+  minHeight: 60,
+};
+
 /** Upper estimates of Barlow Condensed character widths, as a fraction of the font size. */
 const CHARACTER_WIDTHS: [RegExp, number][] = [
   [/[ .,:'’·iIjl]/, 0.26],

@@ -1,24 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-
-import { RADIUS, SPACING } from '@/themes/metrics';
-import { createThemedStyles } from '@/themes/ThemeContext';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-
-const SKELETON_OPACITIES = [1, 0.6, 0.3];
-
-function LoadingState(): ReactNode {
-  const styles = useStyles();
-  return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
-      {SKELETON_OPACITIES.map((opacity) => (
-        <View key={opacity} style={[styles.skeletonRow, { opacity }]} />
-      ))}
-    </View>
-  );
-}
+import { Skeleton } from './Skeleton';
 
 interface QueryStatus {
   isError: boolean;
@@ -27,7 +11,7 @@ interface QueryStatus {
 
 /** The loading or error state of a query that has no data yet. */
 export function QueryPlaceholder({ query }: { query: QueryStatus }): ReactNode {
-  if (!query.isError) return <LoadingState />;
+  if (!query.isError) return <Skeleton />;
   return (
     <EmptyState
       icon="alert-circle"
@@ -48,8 +32,3 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
   return query.data === undefined ? <QueryPlaceholder query={query} /> : children(query.data);
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  skeleton: { gap: SPACING.sm, padding: SPACING.lg },
-  skeletonRow: { height: 74, borderRadius: RADIUS.card, backgroundColor: colors.cardFill },
-}));

@@ -1,6 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { FlatList, View, type FlatListProps, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING, TAB_BAR_HEIGHT } from '@/themes/metrics';
@@ -54,13 +57,15 @@ function useContentStyle(bottomEdge: BottomEdge): ViewStyle {
 const KEYBOARD_OFFSET = 72;
 
 interface ScreenScrollProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   bottomEdge: BottomEdge;
   children: ReactNode;
 }
 
-export function ScreenScroll({ bottomEdge, children }: ScreenScrollProps): ReactNode {
+export function ScreenScroll({ ref, bottomEdge, children }: ScreenScrollProps): ReactNode {
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[useContentStyle(bottomEdge), { gap: SPACING.md }]}

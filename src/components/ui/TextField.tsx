@@ -1,5 +1,11 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  TextInput,
+  type StyleProp,
+  type TextInputProps,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 
 import { RADIUS, SPACING } from '@/themes/metrics';
 import { createThemedStyles, useTheme } from '@/themes/ThemeContext';
@@ -17,6 +23,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   leading?: ReactNode;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
+  textStyle?: StyleProp<TextStyle>;
 }
 
 export function TextField({
@@ -26,7 +33,7 @@ export function TextField({
   leading,
   trailing,
   style,
-  textAlign,
+  textStyle,
   onFocus,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -56,7 +63,7 @@ export function TextField({
             onFocus?.(event);
           }}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, leading === undefined && styles.paddedInput, { textAlign }]}
+          style={[styles.input, leading === undefined && styles.paddedInput, textStyle]}
           {...inputProps}
         />
         {trailing}

@@ -83,7 +83,14 @@ export function ToastHost({ isOverHeader }: { isOverHeader: boolean }): ReactNod
   const top = useSafeAreaInsets().top + SPACING.xs;
   const bottom = useBottomMargin() + TAB_BAR_HEIGHT + SPACING.sm;
   return (
-    <View style={[useStyles().host, isOverHeader ? { top } : { bottom }]}>
+    <View
+      style={[
+        useStyles().host,
+        isOverHeader
+          ? { top, marginHorizontal: SPACING.sm }
+          : { bottom, marginHorizontal: SPACING.lg },
+      ]}
+    >
       <ToastMessage type="app" config={TOAST_CONFIG} topOffset={0} />
     </View>
   );
@@ -98,8 +105,8 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   toast: {
-    width: '95%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH - 2 * SPACING.lg,
     minHeight: TOAST_HEIGHT,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,

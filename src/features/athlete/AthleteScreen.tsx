@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { AthleteFormSheet } from '@/components/AthleteFormSheet';
-import { IconButton, TextButton } from '@/components/ui/Button';
+import { Button, IconButton, TextButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { MenuSheet } from '@/components/ui/MenuSheet';
@@ -73,7 +73,9 @@ export function AthleteScreen(): ReactNode {
               icon="person"
               title="Athlete not found"
               message="They are no longer on your roster."
-            />
+            >
+              <Button label="Go to Roster" onPress={() => router.dismissTo('/roster')} />
+            </EmptyState>
           )
         }
       </QueryView>

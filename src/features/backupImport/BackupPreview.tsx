@@ -40,6 +40,8 @@ export function BackupPreview({
   const { isBusy, errorMessage, submitAction } = useSubmission(() => router.dismissTo('/settings'));
   const hasNewContent = countItems(newContent) + Object.keys(newContent.settings).length > 0;
 
+  const storedCount = countItems(backup) - countItems(newContent);
+
   async function importBackup(): Promise<void> {
     await runTransaction((connection) => mergeBackup(connection, backup));
     await settingsStore.getState().loadSettings();
@@ -63,7 +65,11 @@ export function BackupPreview({
         </Section>
         <RowGroup>
           <ListRow
-            title={`${formatCount(countItems(backup) - countItems(newContent), 'item')} already here`}
+            title={
+              storedCount > 0
+                ? `${formatCount(storedCount, 'item')} already here`
+                : 'Safe to import'
+            }
             subtitle="Nothing on this phone is changed or removed."
             leading={<Icon name="shield-checkmark" color="success" />}
           />

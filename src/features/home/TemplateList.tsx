@@ -70,7 +70,7 @@ export function TemplateList(): ReactNode {
         <MenuSheet
           title={menuTemplate.name}
           actions={[
-            { label: 'Rename', icon: 'pencil', onPress: () => setRenamedTemplate(menuTemplate) },
+            { label: 'Rename', icon: 'create', onPress: () => setRenamedTemplate(menuTemplate) },
             ...getTemplateActions(menuTemplate),
           ]}
           onClose={() => setMenuTemplate(null)}

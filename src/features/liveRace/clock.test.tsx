@@ -12,7 +12,7 @@ import {
   touchTarget,
   waitForResults,
 } from '@test/support/liveRace';
-import { getButton } from '@test/support/user';
+import { getButton, pressButtons } from '@test/support/user';
 
 describe('the race clock', () => {
   it('counts 10 minutes of device sleep', async () => {
@@ -124,6 +124,16 @@ describe('a failed write', () => {
     await waitForResults();
 
     expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
+  });
+
+  it('still lets the race be resumed', async () => {
+    const device = await launchWithFailingWrites();
+    await touchTarget(device, 'Finish Maya Okafor', 60_000);
+    await waitForResults();
+
+    await pressButtons('Resume race');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('1:00.00');
   });
 
   it('still opens complete results', async () => {

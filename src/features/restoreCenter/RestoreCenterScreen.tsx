@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import { getAthleteRowProps } from '@/components/athleteRowProps';
 import { getRaceRowProps } from '@/components/raceRowProps';
 import { getTemplateRowProps } from '@/components/templateRowProps';
-import { TextButton } from '@/components/ui/Button';
+import { Button, TextButton } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/Flex';
@@ -81,7 +82,13 @@ function ArchiveList({ archive }: { archive: Archive }): ReactNode {
             icon="archive"
             title="Nothing archived"
             message="Swipe a race, template or athlete to archive it. It waits here until you need it."
-          />
+          >
+            <Button
+              label="Go to History"
+              variant="secondary"
+              onPress={() => router.dismissTo('/history')}
+            />
+          </EmptyState>
         }
       />
       {deleteDialog}

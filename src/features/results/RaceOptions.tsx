@@ -33,7 +33,7 @@ export function RaceOptions({ race }: { race: Race }): ReactNode {
           title={race.eventName}
           actions={[
             { label: 'Race again', icon: 'repeat', onPress: () => openRaceAgain(race) },
-            { label: 'Rename event', icon: 'pencil', onPress: () => setOpenSheet('rename') },
+            { label: 'Rename event', icon: 'create', onPress: () => setOpenSheet('rename') },
             hasCorrections(race) && { ...REVERT_ACTION, onPress: () => setOpenSheet('revert') },
             ...getItemActions({ kind: 'race', id: race.id, name: race.eventName }),
           ]}

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { TextButton } from '@/components/ui/Button';
+import { Button, TextButton } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackHeader } from '@/components/ui/Header';
 import { QueryView } from '@/components/ui/QueryView';
@@ -12,6 +12,10 @@ import { useRace } from '@/hooks/queries';
 import { RaceOptions } from './RaceOptions';
 import { RaceResults } from './RaceResults';
 
+function openHistory(): void {
+  router.dismissTo('/history');
+}
+
 export function ResultsScreen(): ReactNode {
   const { raceId } = useLocalSearchParams<{ raceId: string }>();
   const query = useRace(raceId);
@@ -20,7 +24,7 @@ export function ResultsScreen(): ReactNode {
     <Screen>
       <StackHeader title="Results">
         {race && <RaceOptions race={race} />}
-        <TextButton label="Done" onPress={() => router.dismissTo('/history')} />
+        <TextButton label="Done" onPress={openHistory} />
       </StackHeader>
       <QueryView query={query}>
         {() =>
@@ -31,7 +35,9 @@ export function ResultsScreen(): ReactNode {
               icon="flag"
               title="No results"
               message="This race has been deleted or is still running."
-            />
+            >
+              <Button label="Go to History" onPress={openHistory} />
+            </EmptyState>
           )
         }
       </QueryView>

@@ -26,7 +26,10 @@ function useIsResumable(race: Race): boolean {
     return () => clearInterval(timer);
   }, [isWithinWindow, race, clock]);
 
-  const isLatestRace = useLatestRace().data?.id === race.id;
+  // A race whose write failed is the latest one although only the store has it.
+  const raceIdInMemory = useRaceStore((state) => state.race?.id);
+  const latestStoredId = useLatestRace().data?.id;
+  const isLatestRace = race.id === raceIdInMemory || race.id === latestStoredId;
   const hasActiveRace = useRaceStore((state) => selectActiveRace(state) !== null);
   return isWithinWindow && isLatestRace && !hasActiveRace;
 }

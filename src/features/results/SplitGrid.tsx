@@ -13,6 +13,9 @@ import { SPACING } from '@/themes/metrics';
 /** The field of a split that Results shows. */
 export type SplitView = 'splitMs' | 'elapsedMs';
 
+const MIN_WIDTH_FOR_LARGE_TIMES = 375;
+const MAX_FONT_SCALE_FOR_FOUR_COLUMNS = 1.1;
+
 interface SplitGridProps {
   race: Race;
   runner: Runner;
@@ -20,10 +23,12 @@ interface SplitGridProps {
 }
 
 export function SplitGrid({ race, runner, splitView }: SplitGridProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const timeSize = width < MIN_WIDTH_FOR_LARGE_TIMES ? 20 : 22;
   const groups = groupSplits(race, runner, 1);
   const hasWideCells =
-    fontScale > 1.1 || runner.splits.some((split) => split[splitView] >= HOUR_MS);
+    fontScale > MAX_FONT_SCALE_FOR_FOUR_COLUMNS ||
+    runner.splits.some((split) => split[splitView] >= HOUR_MS);
 
   return (
     <Row style={styles.grid}>
@@ -44,9 +49,9 @@ export function SplitGrid({ race, runner, splitView }: SplitGridProps): ReactNod
                 {label}
               </Text>
               {isFastest && <Icon name="flash" size={10} color="success" />}
-              {split.isEdited && <Icon name="pencil" size={11} color="accentText" />}
+              {split.isEdited && <Icon name="create" size={11} color="accentText" />}
             </Row>
-            <Text variant="metric" size={22} color={isFastest ? 'success' : 'textPrimary'}>
+            <Text variant="metric" size={timeSize} color={isFastest ? 'success' : 'textPrimary'}>
               {time}
             </Text>
           </View>

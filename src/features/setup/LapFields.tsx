@@ -50,7 +50,7 @@ export function LapFields({ draft, errors, onChange }: LapFieldsProps): ReactNod
         label="Total laps"
         inputMode="numeric"
         selectTextOnFocus
-        textAlign="center"
+        textStyle={styles.lapCount}
         placeholder={isCrossCountry ? 'Open' : undefined}
         value={draft.totalLapsText}
         error={errors.totalLaps}
@@ -77,4 +77,7 @@ export function LapFields({ draft, errors, onChange }: LapFieldsProps): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ unit: { paddingRight: SPACING.lg } });
+const styles = StyleSheet.create({
+  lapCount: { textAlign: 'center' },
+  unit: { paddingRight: SPACING.lg },
+});

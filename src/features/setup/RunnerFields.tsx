@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 
 import { IconButton, TextButton } from '@/components/ui/Button';
 import { Column, flexStyles, Row } from '@/components/ui/Flex';
@@ -12,7 +12,12 @@ import { RosterSheet } from './RosterSheet';
 import { RunnerList } from './RunnerList';
 import type { SetupFormState } from './useSetupForm';
 
-export function RunnerFields({ form }: { form: SetupFormState }): ReactNode {
+interface RunnerFieldsProps {
+  form: SetupFormState;
+  nameInputRef: Ref<TextInput>;
+}
+
+export function RunnerFields({ form, nameInputRef }: RunnerFieldsProps): ReactNode {
   const { runners, typedName } = form.values;
   const [isRosterOpen, setIsRosterOpen] = useState(false);
   const [isReordering, setIsReordering] = useState(false);
@@ -40,6 +45,7 @@ export function RunnerFields({ form }: { form: SetupFormState }): ReactNode {
       </Row>
       <Column gap="sm">
         <TextField
+          ref={nameInputRef}
           isLabelHidden
           label="Runner name"
           placeholder="Runner name"

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
-import { FieldError } from '@/components/ui/FieldError';
 import { flexStyles, Row } from '@/components/ui/Flex';
 import { ScreenFooter, ScreenScroll } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -36,19 +36,26 @@ export function SetupForm({
   athletes,
 }: SetupFormProps): ReactNode {
   const { raceStore } = useRuntime();
-  const [status, setStatus] = useState<'clean' | 'edited' | 'refused'>(
-    isInitiallyUnsaved ? 'edited' : 'clean',
-  );
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const eventNameInputRef = useRef<TextInput>(null);
+  const runnerNameInputRef = useRef<TextInput>(null);
+  const [isEdited, setIsEdited] = useState(isInitiallyUnsaved);
   const [template, setTemplate] = useState(initialTemplate);
   const [setupToSave, setSetupToSave] = useState<RaceSetup | null>(null);
-  const form = useSetupForm(initialSetup, athletes, () => setStatus('edited'));
+  const form = useSetupForm(initialSetup, athletes, () => setIsEdited(true));
   const { values, course, changeValues } = form;
   const hasContent =
     values.runners.length > 0 || values.typedName !== '' || values.eventName !== '';
 
+  function revealInvalidField(): void {
+    if (course === null) scrollRef.current?.scrollTo({ y: 0 });
+    else if (form.eventNameError !== null) eventNameInputRef.current?.focus();
+    else runnerNameInputRef.current?.focus();
+  }
+
   function submitSetup(minRunnerCount: 0 | 1): RaceSetup | null {
     const setup = form.submitSetup(minRunnerCount);
-    if (setup === null) setStatus('refused');
+    if (setup === null) revealInvalidField();
     return setup;
   }
 
@@ -77,12 +84,12 @@ export function SetupForm({
 
   function applySavedTemplate(savedTemplate: Template): void {
     setTemplate(savedTemplate);
-    setStatus('clean');
+    setIsEdited(false);
   }
 
   return (
     <>
-      <ScreenScroll bottomEdge="footer">
+      <ScreenScroll ref={scrollRef} bottomEdge="footer">
         <CourseFields
           draft={values.draft}
           course={course}
@@ -90,6 +97,7 @@ export function SetupForm({
           onChange={form.changeDraft}
         />
         <TextField
+          ref={eventNameInputRef}
           label="Event name"
           autoCapitalize="words"
           placeholder={course ? getDefaultEventName(course) : undefined}
@@ -97,7 +105,7 @@ export function SetupForm({
           error={form.eventNameError}
           onChangeText={(eventName) => changeValues({ eventName })}
         />
-        <RunnerFields form={form} />
+        <RunnerFields form={form} nameInputRef={runnerNameInputRef} />
         <RowGroup>
           <SwitchRow
             label="Voice calling"
@@ -114,7 +122,6 @@ export function SetupForm({
         </RowGroup>
       </ScreenScroll>
       <ScreenFooter>
-        {status === 'refused' && <FieldError message="Check the marked field above." />}
         <Row gap="sm">
           <Button
             label="Save as template"
@@ -133,7 +140,7 @@ export function SetupForm({
           onClose={() => setSetupToSave(null)}
         />
       )}
-      <DiscardGuard hasUnsavedInput={status !== 'clean' && hasContent} />
+      <DiscardGuard hasUnsavedInput={isEdited && hasContent} />
     </>
   );
 }

@@ -80,7 +80,7 @@ export function RunnerMenuSheet({
             },
             splits.length > 0 && {
               label: 'Edit, move or delete a split',
-              icon: 'pencil',
+              icon: 'create',
               onPress: () => onStep({ name: 'splits' }),
             },
             {
