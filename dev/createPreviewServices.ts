@@ -6,6 +6,7 @@ import type { Services } from '@/services/services';
 
 import { createCanvasCamera } from './browser/canvasCamera';
 import { openPreviewConnection } from './browser/connection';
+import { installPreviewFaults } from './browser/faults';
 import {
   browserFilePicker,
   createBrowserShareSheet,
@@ -21,16 +22,18 @@ export function createPreviewServices(parameters: URLSearchParams): Services {
   const fault = parameters.get('fault');
   const fileStorage = createFakeFileStorage();
   const videoRenderer = createFakeVideoRenderer(fileStorage);
-  if (fault === 'low-storage') fileStorage.availableBytes = 0;
+  const faults = installPreviewFaults(fault);
   videoRenderer.isFailing = fault === 'render-failed';
-  const permission = fault === 'camera-denied' || fault === 'microphone-denied' ? fault : 'granted';
 
   return {
     audioSession: { allowHapticsWhileRecording() {}, restoreSilentSwitch() {} },
-    camera: createCanvasCamera(fileStorage, permission),
+    camera: createCanvasCamera(fileStorage, fault),
     clock: deviceClock,
     filePicker: browserFilePicker,
-    fileStorage,
+    fileStorage: {
+      ...fileStorage,
+      getAvailableBytes: () => (faults.isStorageFull ? 0 : fileStorage.availableBytes),
+    },
     haptics: { playPattern() {} },
     shareSheet: createBrowserShareSheet(fileStorage),
     speech: deviceSpeech,
@@ -39,7 +42,7 @@ export function createPreviewServices(parameters: URLSearchParams): Services {
     videoRenderer,
     viewCapture: createBrowserViewCapture(fileStorage),
     createId: randomUUID,
-    openConnection: () => openPreviewConnection(parameters.get('seed'), fault),
+    openConnection: () => openPreviewConnection(parameters.get('seed'), faults),
     openSystemSettings: async () => window.alert('A phone opens its settings for Bell Lap here.'),
     setColorScheme: (scheme) => document.documentElement.style.setProperty('color-scheme', scheme),
   };

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 
-import type { Camera, CameraPreviewProps, PermissionResult, Recorder } from '@/services/video';
+import type { Camera, CameraPreviewProps, Recorder } from '@/services/video';
 
 import { drawTrackScene, SCENE_SIZE } from './trackScene';
 import type { FakeFileStorage } from '../fakes/fileStorage';
@@ -24,10 +24,7 @@ function createRecorder(canvas: HTMLCanvasElement, fileStorage: FakeFileStorage)
 }
 
 /** A camera that films an animated canvas into a playable WebM file. */
-export function createCanvasCamera(
-  fileStorage: FakeFileStorage,
-  permission: PermissionResult,
-): Camera {
+export function createCanvasCamera(fileStorage: FakeFileStorage, fault: string | null): Camera {
   function Preview({ zoom, onReady }: CameraPreviewProps): ReactNode {
     const canvasRef = useRef<HTMLCanvasElement>(null);
 
@@ -56,7 +53,10 @@ export function createCanvasCamera(
   return {
     Preview,
     fileExtension: 'webm',
-    requestPermissions: async () => permission,
+    async requestPermissions() {
+      if (fault === 'camera-failed') throw new Error('fault is camera-failed');
+      return fault === 'camera-denied' || fault === 'microphone-denied' ? fault : 'granted';
+    },
     findTemporaryRecording: () => null,
   };
 }

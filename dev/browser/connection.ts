@@ -1,10 +1,12 @@
 import { mergeBackup } from '@/database/backupRepository';
 import { openDatabase } from '@/database/database';
+import { NewerDatabaseError } from '@/database/migrations';
 import type { SqlConnection } from '@/database/sql';
 import type { Backup } from '@/domain/backup/backup';
 import { openDeviceConnection } from '@/services/device/connection';
 
-import { injectFaults, type ConnectionFaults } from '../fakes/faultyConnection';
+import type { PreviewFaults } from './faults';
+import { injectFaults } from '../fakes/faultyConnection';
 import { createLargeHistory } from '../sampleData/largeHistory';
 import { createSeason } from '../sampleData/season';
 
@@ -12,8 +14,6 @@ declare global {
   interface Window {
     /** Data to store before the app starts. Browser tests set it. */
     previewSeed?: Backup;
-    /** Lets a browser test make the database fail at any moment. */
-    previewFaults?: ConnectionFaults;
   }
 }
 
@@ -25,16 +25,13 @@ function createSeed(seedName: string | null): Backup | undefined {
 
 export async function openPreviewConnection(
   seedName: string | null,
-  fault: string | null,
+  faults: PreviewFaults,
 ): Promise<SqlConnection> {
+  if (faults.isDatabaseNewer) throw new NewerDatabaseError('isDatabaseNewer is set');
   const connection = await openDeviceConnection();
   const database = await openDatabase(connection);
   const seed = createSeed(seedName);
   if (seed) await database.runTransaction((transaction) => mergeBackup(transaction, seed));
 
-  window.previewFaults = {
-    areWritesFailing: fault === 'write-failed',
-    areReadsFailing: fault === 'database-unreadable',
-  };
-  return injectFaults(connection, window.previewFaults);
+  return injectFaults(connection, faults);
 }

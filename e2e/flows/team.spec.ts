@@ -58,6 +58,29 @@ test('takes a coach through a meet of five events', async ({ page }) => {
   await expect(getButton(page, /^League/)).toHaveCount(5);
 });
 
+test.describe('a refused Start on a small screen', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  test('moves to Runner name when there is no runner', async ({ page }) => {
+    await page.goto('/setup');
+    await selectOption(page, 'Cross Country');
+
+    await pressButtons(page, 'Start');
+
+    await expect(page.getByRole('textbox', { name: 'Runner name' })).toBeFocused();
+  });
+
+  test('scrolls back to an invalid lap length', async ({ page }) => {
+    await page.goto('/setup?seed=season&templateId=template-xc');
+    await fillField(page, 'Lap length', '20');
+    await page.getByRole('switch', { name: 'Coach mode' }).click();
+
+    await pressButtons(page, 'Start');
+
+    await expect(page.getByText('Use 50 to 10,000 m.')).toBeInViewport();
+  });
+});
+
 test('archives a race with a swipe', async ({ page }) => {
   await page.goto('/history?seed=season');
 

@@ -1,13 +1,13 @@
-import { buildReadyRace } from '@dev/sampleData/builders';
+import { buildCourse, buildReadyRace, buildStartedRace } from '@dev/sampleData/builders';
 
 import { defineScenario } from './scenario';
-import { openLiveRace, pressButtons, setFaults } from '../support/preview';
+import { getButton, openLiveRace, pressButtons, setFaults } from '../support/preview';
 import { buildHeat, createHeatOptions } from '../support/sampleRaces';
 
 for (const layout of ['standard', 'coach']) {
   const coachMode = layout === 'coach';
 
-  for (const runnerCount of [1, 2, 3, 5, 10]) {
+  for (const runnerCount of [1, 2, 3, 4, 5, 6, 7, 8, 9, 10]) {
     defineScenario(`live ${layout} ${runnerCount}`, async ({ page, settings, saveScreenshot }) => {
       const race = buildHeat({
         runnerCount,
@@ -59,4 +59,24 @@ defineScenario('live dialogs', async ({ page, settings, saveScreenshot }) => {
   await setFaults(page, { areWritesFailing: true });
   await pressButtons(page, 'Split Priya Nair');
   await saveScreenshot('live-write-failed');
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await saveScreenshot('live-unsaved');
+  await pressButtons(page, 'Stop', 'Stop race');
+  await getButton(page, 'Share card').waitFor();
+  await saveScreenshot('results-unsaved');
+  await setFaults(page, { areWritesFailing: false });
+  await page.getByText('The race is saved.').waitFor();
+  await saveScreenshot('toast-race-saved');
+});
+
+defineScenario('live cross country', async ({ page, settings, saveScreenshot }) => {
+  const race = buildStartedRace({
+    eventName: 'Ridge Park',
+    course: buildCourse('xc', { presetDistanceM: null, lapLengthText: '', totalLapsText: '' }),
+    runners: [{ tapsMs: [351_200], finishMs: 702_400 }, { tapsMs: [363_950] }, {}],
+  });
+  await openLiveRace(page, race, { settings });
+  await saveScreenshot('live-open-checkpoints');
+  await page.getByTestId('card-3').click({ position: { x: 80, y: 14 }, delay: 900 });
+  await saveScreenshot('toast-nothing-to-undo');
 });

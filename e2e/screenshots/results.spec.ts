@@ -58,7 +58,9 @@ defineScenario('results corrections', async ({ page, settings, saveScreenshot })
   await fillField(page, 'Time on the race clock', '4:10');
   await pressButtons(page, 'Save');
   await saveScreenshot('correction-refused');
-  await pressButtons(page, 'Close', /^Maya/, 'Enter official time');
+  await pressButtons(page, 'Close');
+  await saveScreenshot('correction-discard');
+  await pressButtons(page, 'Discard', /^Maya/, 'Enter official time');
   await fillField(page, 'Official time', '4:55.62');
   await saveScreenshot('correction-official');
   await pressButtons(page, 'Save');
@@ -67,6 +69,8 @@ defineScenario('results corrections', async ({ page, settings, saveScreenshot })
   await saveScreenshot('results-corrected');
   await pressButtons(page, 'Race options');
   await saveScreenshot('results-menu');
+  await pressButtons(page, 'Close', /^Maya/, 'Rename runner');
+  await saveScreenshot('correction-rename');
 });
 
 const CARD_SIZES = [

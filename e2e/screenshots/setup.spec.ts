@@ -8,6 +8,9 @@ defineScenario('setup from nothing', async ({ page, settings, saveScreenshot }) 
   await openPreview(page, '/', { settings });
   await pressButtons(page, 'New race');
   await saveScreenshot('setup-empty');
+  await pressButtons(page, 'Add runners');
+  await saveScreenshot('setup-roster-empty');
+  await pressButtons(page, 'Done');
   await fillField(page, 'Lap length', '20');
   await pressButtons(page, 'Start');
   await saveScreenshot('setup-errors');
@@ -41,4 +44,6 @@ defineScenario('setup from a template', async ({ page, settings, saveScreenshot 
   await saveScreenshot('setup-save-template');
   await pressButtons(page, 'Close', 'Start', 'Start clock', 'Back');
   await saveScreenshot('home-running');
+  await pressButtons(page, 'Indoor 3000', 'Start');
+  await saveScreenshot('toast-race-running');
 });

@@ -1,6 +1,14 @@
 import { serializeBackup } from '@/domain/backup/backup';
-import { buildAthlete, buildTemplate } from '@dev/sampleData/builders';
+import { HOUR_MS } from '@/domain/time/formatTime';
+import {
+  buildAthlete,
+  buildEndedRace,
+  buildLaps,
+  buildTemplate,
+  SAMPLE_EPOCH_MS,
+} from '@dev/sampleData/builders';
 import { createSeason } from '@dev/sampleData/season';
+import { simulateTaps } from '@dev/sampleData/simulateTaps';
 
 import { defineScenario } from './scenario';
 import {
@@ -12,19 +20,32 @@ import {
   pressButtons,
   setFaults,
 } from '../support/preview';
-import { buildHeat, buildIrregularRace, LONG_EVENT_NAME, LONG_NAMES } from '../support/sampleRaces';
+import { buildIrregularRace, LONG_EVENT_NAME, LONG_NAMES } from '../support/sampleRaces';
 import { swipeLeft } from '../support/touch';
+
+const LONG_ATHLETES = LONG_NAMES.map((name) =>
+  buildAthlete(name, { team: LONG_EVENT_NAME, bibNumber: '0012345678' }),
+);
 
 const DATA_SETS = {
   empty: {},
   season: createSeason(Date.now()),
   extreme: {
-    athletes: LONG_NAMES.map((name) =>
-      buildAthlete(name, { team: LONG_EVENT_NAME, bibNumber: '0012345678' }),
-    ),
+    athletes: LONG_ATHLETES,
     templates: [buildTemplate(LONG_EVENT_NAME)],
     races: [
-      buildHeat({ id: 'long', runnerCount: 10, lapCount: 100, isExtreme: true }),
+      ...[0, 1].map((index) =>
+        buildEndedRace({
+          id: `long-${index}`,
+          eventName: LONG_EVENT_NAME,
+          course: buildLaps(100),
+          startEpochMs: SAMPLE_EPOCH_MS - index * 100 * HOUR_MS,
+          runners: LONG_ATHLETES.map((athlete) => ({
+            athlete,
+            tapsMs: simulateTaps(buildLaps(100), 76_000 + index * 900, 3),
+          })),
+        }),
+      ),
       buildIrregularRace(),
     ],
   },
@@ -48,7 +69,9 @@ defineScenario('archive and settings', async ({ page, settings, saveScreenshot }
   await openPreview(page, '/', { ...DATA_SETS.season, settings });
   await pressButtons(page, 'Options for Indoor 3000');
   await saveScreenshot('template-menu');
-  await pressButtons(page, 'Archive');
+  await pressButtons(page, 'Rename');
+  await saveScreenshot('template-rename');
+  await pressButtons(page, 'Close', 'Options for Indoor 3000', 'Archive');
   await openTab(page, 'History');
   await swipeLeft(page, getButton(page, 'County Final 800'));
   await saveScreenshot('history-swiped');
@@ -64,28 +87,20 @@ defineScenario('archive and settings', async ({ page, settings, saveScreenshot }
   await saveScreenshot('restore-center');
   await pressButtons(page, 'Delete permanently County Final 800');
   await saveScreenshot('delete-dialog');
-});
-
-defineScenario('roster import', async ({ page, settings, saveScreenshot }) => {
-  await openPreview(page, '/roster', { athletes: [buildAthlete('Maya Okafor')], settings });
-  await pressButtons(page, 'Add athlete', 'Save');
-  await saveScreenshot('athlete-form');
-  await pressButtons(page, 'Close');
-  await pickFile(page, 'Import CSV', 'teams.csv', 'team,bib\nRidgeview,1');
-  await saveScreenshot('import-refused');
-  await pickFile(page, 'Choose another file', 'old-roster.csv', 'name\nMaya Okafor');
-  await saveScreenshot('import-nothing');
-  const rows =
-    'name,team,bib\nIvy Chen,Ridgeview,212\nNoor Haddad,Ridgeview,208\n,Ridgeview,9\nWren Park,Ridgeview,215\nmaya okafor';
-  await pickFile(page, /^Change file/, 'spring-roster.csv', rows);
-  await saveScreenshot('import-preview');
+  await pressButtons(page, 'Cancel', 'Restore County Final 800');
+  await saveScreenshot('toast-restored');
 });
 
 defineScenario('backup and errors', async ({ page, settings, saveScreenshot }) => {
   await openPreview(page, '/settings', { settings });
   await pickFile(page, 'Import backup', 'Bell-Lap-backup.json', serializeBackup(DATA_SETS.season));
   await saveScreenshot('backup-preview');
-  await pressButtons(page, 'Back', 'Restore Center');
+  await pressButtons(page, 'Import');
+  await saveScreenshot('toast-backup-imported');
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await pickFile(page, 'Import backup', 'Bell-Lap-backup.json', serializeBackup(DATA_SETS.season));
+  await saveScreenshot('backup-nothing-new');
+  await pressButtons(page, 'Done', 'Restore Center');
   await saveScreenshot('restore-center-empty');
   await setFaults(page, { areReadsFailing: true });
   await pressButtons(page, 'Back', 'Restore Center');

@@ -3,6 +3,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import type { Backup } from '@/domain/backup/backup';
 import { getLatestEventMs } from '@/domain/race/lifecycle';
 import type { Race } from '@/domain/race/types';
+import type { PreviewFaults } from '@dev/browser/faults';
 import { buildData } from '@dev/sampleData/builders';
 
 export { expect };
@@ -84,9 +85,6 @@ export async function downloadFile(page: Page, buttonName: string) {
   return download;
 }
 
-export async function setFaults(
-  page: Page,
-  faults: { areWritesFailing?: boolean; areReadsFailing?: boolean },
-) {
+export async function setFaults(page: Page, faults: Partial<PreviewFaults>) {
   await page.evaluate((changes) => Object.assign(window.previewFaults ?? {}, changes), faults);
 }
