@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { mergeBackup, readBackup } from '@/database/backupRepository';
 import { openDatabase } from '@/database/database';
+import { ALL_RACES, listRaceIds } from '@/database/historyRepository';
 import { parseBackup } from '@/domain/backup/backup';
 
 import { createConnection, createTestDatabase, openSqlite } from './support/testDatabase';
@@ -20,6 +21,15 @@ describe.each(readdirSync(DIRECTORY))('files of release %s', (release) => {
     expect(await readBackup(database)).toMatchObject(
       JSON.parse(String(readFixture('expected.json'))),
     );
+  });
+
+  it('finds a stored race by a runner’s name', async () => {
+    const connection = createConnection(await openSqlite(readFixture('database.sqlite')));
+    await openDatabase(connection);
+
+    expect(await listRaceIds(connection, { ...ALL_RACES, searchText: 'Zoë' })).toEqual([
+      'corrected',
+    ]);
   });
 
   it('imports the whole backup', async () => {

@@ -3,7 +3,7 @@ import type { Athlete } from '@/domain/roster/athlete';
 
 import { listAthletes } from './athleteRepository';
 import { ARCHIVED_RACES, listRaceSummaries } from './historyRepository';
-import { updateRace } from './raceRepository';
+import { deleteRace, updateRace } from './raceRepository';
 import type { SqlConnection } from './sql';
 import { listTemplates } from './templateRepository';
 
@@ -15,11 +15,7 @@ export interface Archive {
 
 export type ItemKind = 'race' | 'template' | 'athlete';
 
-const TABLES: Record<ItemKind, string> = {
-  race: 'races',
-  template: 'templates',
-  athlete: 'athletes',
-};
+const TABLES = { template: 'templates', athlete: 'athletes' };
 
 /** SQLite reads a negative limit as none. */
 const EVERY_ROW = { offset: 0, limit: -1 };
@@ -52,5 +48,6 @@ export async function deleteItem(
   kind: ItemKind,
   id: string,
 ): Promise<void> {
+  if (kind === 'race') return deleteRace(connection, id);
   await connection.runAsync(`DELETE FROM ${TABLES[kind]} WHERE id = ?`, [id]);
 }

@@ -13,16 +13,10 @@ export interface Database {
   runTransaction(task: Task<unknown>): Promise<void>;
 }
 
-/** Keeps even 20,000 race rows in memory from one keystroke of a search to the next. */
-const MAX_CACHE_KIB = 16_384;
-
 /** Migrates the database behind `connection`. Rejects without changing a corrupt or newer one. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await migrateDatabase(connection);
-  await connection.execAsync(`
-    PRAGMA journal_mode = WAL;
-    PRAGMA foreign_keys = ON;
-    PRAGMA cache_size = -${MAX_CACHE_KIB};`);
+  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
 
   let queueTail: Promise<unknown> = Promise.resolve();
 

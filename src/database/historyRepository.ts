@@ -2,6 +2,7 @@ import type { RaceMode } from '@/domain/course/course';
 import type { RaceSummary } from '@/domain/race/types';
 import { getSearchKey } from '@/domain/text';
 
+import { PERIOD_MS } from './searchPeriods';
 import type { SqlConnection, SqlValue } from './sql';
 
 export interface RaceFilter {
@@ -19,13 +20,30 @@ export interface Page {
 export const ALL_RACES: RaceFilter = { archived: false, mode: null, searchText: '' };
 export const ARCHIVED_RACES: RaceFilter = { ...ALL_RACES, archived: true };
 
-// `instr` has no wildcards, so `%` and `_` in a search are plain text.
-const FILTER_CONDITION = `
-  archived = ? AND endEpochMs IS NOT NULL AND mode = coalesce(?, mode) AND instr(searchKey, ?) > 0`;
+interface SqlClauses {
+  sql: string;
+  parameters: SqlValue[];
+}
+
 const NEWEST_FIRST = 'startEpochMs DESC, id DESC';
 
-function getFilterParameters(filter: RaceFilter): SqlValue[] {
-  return [Number(filter.archived), filter.mode, getSearchKey(filter.searchText)];
+/** Returns the FROM, WHERE and ORDER BY clauses that give the races of `filter`, newest first. */
+function createFilterClauses({ archived, mode, searchText }: RaceFilter): SqlClauses {
+  const condition = `archived = ? AND endEpochMs IS NOT NULL ${mode === null ? '' : 'AND mode = ?'}`;
+  const parameters = mode === null ? [Number(archived)] : [Number(archived), mode];
+  const searchKey = getSearchKey(searchText);
+  if (searchKey === '') {
+    return { sql: `FROM races WHERE ${condition} ORDER BY ${NEWEST_FIRST}`, parameters };
+  }
+
+  // CROSS JOIN makes the periods the outer loop. `instr` has no wildcards, so `%` is plain text.
+  return {
+    sql: `FROM search_periods CROSS JOIN races
+            ON startEpochMs >= periodEpochMs AND startEpochMs < periodEpochMs + ${PERIOD_MS}
+          WHERE ${condition} AND instr(names, ?) > 0 AND instr(searchKey, ?) > 0
+          ORDER BY periodEpochMs DESC, ${NEWEST_FIRST}`,
+    parameters: [...parameters, searchKey, searchKey],
+  };
 }
 
 export function listRaceSummaries(
@@ -33,12 +51,13 @@ export function listRaceSummaries(
   filter: RaceFilter,
   page: Page,
 ): Promise<RaceSummary[]> {
+  const { sql, parameters } = createFilterClauses(filter);
   return connection.getAllAsync(
     `SELECT id, eventName, mode, state, startEpochMs,
        (SELECT count(*) FROM race_runners WHERE raceId = races.id) AS runnerCount,
        (SELECT min(finishMs) FROM race_runners WHERE raceId = races.id) AS bestFinishMs
-     FROM races WHERE ${FILTER_CONDITION} ORDER BY ${NEWEST_FIRST} LIMIT ? OFFSET ?`,
-    [...getFilterParameters(filter), page.limit, page.offset],
+     ${sql} LIMIT ? OFFSET ?`,
+    [...parameters, page.limit, page.offset],
   );
 }
 
@@ -51,14 +70,7 @@ export async function listRaceIds(
   connection: SqlConnection,
   filter: RaceFilter,
 ): Promise<string[]> {
-  const rows = await connection.getAllAsync<{ id: string }>(
-    `SELECT id FROM races WHERE ${FILTER_CONDITION} ORDER BY ${NEWEST_FIRST}`,
-    getFilterParameters(filter),
-  );
+  const { sql, parameters } = createFilterClauses(filter);
+  const rows = await connection.getAllAsync<{ id: string }>(`SELECT id ${sql}`, parameters);
   return rows.map((row) => row.id);
-}
-
-/** Runs a search that no key can match, which loads every race row into SQLite's page cache. */
-export async function preloadSearchKeys(connection: SqlConnection): Promise<void> {
-  await connection.getAllAsync(`SELECT id FROM races WHERE ${FILTER_CONDITION}`, [0, null, '\t']);
 }

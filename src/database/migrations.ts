@@ -110,6 +110,20 @@ export const MIGRATIONS = [
     value TEXT NOT NULL
   );
   `,
+  `
+  CREATE INDEX races_by_mode ON races (archived, mode, startEpochMs, id);
+
+  CREATE TABLE search_periods (
+    periodEpochMs INTEGER PRIMARY KEY,
+    names TEXT NOT NULL
+  );
+
+  -- Rounds down to a multiple of 30 days, also before 1970. Repeated names are harmless.
+  INSERT INTO search_periods
+    SELECT startEpochMs - (startEpochMs % 2592000000 + 2592000000) % 2592000000,
+      group_concat(searchKey, char(10))
+    FROM races WHERE endEpochMs IS NOT NULL GROUP BY 1;
+  `,
 ];
 
 export class NewerDatabaseError extends Error {

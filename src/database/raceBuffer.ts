@@ -1,9 +1,8 @@
 import { hasEnded } from '@/domain/race/race';
 import type { Race } from '@/domain/race/types';
 
-import { deleteItem } from './archiveRepository';
 import type { Database } from './database';
-import { getRace, saveRace } from './raceRepository';
+import { deleteRace, getRace, saveRace } from './raceRepository';
 
 /** Holds the changes of Live Race until a write succeeds, so any success repairs earlier failures. */
 export interface RaceBuffer {
@@ -29,7 +28,7 @@ export function createRaceBuffer(database: Database): RaceBuffer {
       changes = [...stagedRaces];
       for (const [raceId, race] of changes) {
         if (race) await saveRace(connection, race, lastWrittenRace);
-        else await deleteItem(connection, 'race', raceId);
+        else await deleteRace(connection, raceId);
       }
     });
     for (const [raceId, race] of changes) {

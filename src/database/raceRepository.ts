@@ -1,5 +1,5 @@
 import { groupByKey } from '@/domain/collections';
-import { getHistoryEpochMs } from '@/domain/race/race';
+import { getHistoryEpochMs, getRaceEpochMs, hasEnded } from '@/domain/race/race';
 import type { Race, Runner } from '@/domain/race/types';
 
 import {
@@ -16,6 +16,7 @@ import {
   type RunnerRow,
   type SplitRow,
 } from './raceRows';
+import { rebuildSearchPeriods } from './searchPeriods';
 import { createPlaceholders, findExistingIds, insertRows, type SqlConnection } from './sql';
 
 /** Returns the races with `raceIds`, newest first. */
@@ -81,6 +82,7 @@ export async function saveRace(
   storedRace: Race | null,
 ): Promise<void> {
   await insertRows(connection, 'races', [encodeRace(race)], 'update');
+  if (hasEnded(race)) await rebuildSearchPeriods(connection, [getRaceEpochMs(race)]);
 
   const runners = listChangedRunners(race, storedRace);
   if (runners.length === 0) return;
@@ -110,9 +112,22 @@ export async function insertRaces(connection: SqlConnection, races: Race[]): Pro
     race.runners.map((runner) => encodeRunner(race, runner)),
   );
   await insertRows(connection, 'races', races.map(encodeRace));
+  await rebuildSearchPeriods(connection, races.map(getRaceEpochMs));
   await insertRows(connection, 'race_runners', runnerRows);
   await insertRows(connection, 'splits', runners.flatMap(encodeSplits));
   await insertRows(connection, 'video_clips', runners.flatMap(encodeClips));
+}
+
+export async function deleteRace(connection: SqlConnection, raceId: string): Promise<void> {
+  const rows = await connection.getAllAsync<Pick<RaceRow, 'startEpochMs'>>(
+    'SELECT startEpochMs FROM races WHERE id = ?',
+    [raceId],
+  );
+  await connection.runAsync('DELETE FROM races WHERE id = ?', [raceId]);
+  await rebuildSearchPeriods(
+    connection,
+    rows.flatMap((row) => row.startEpochMs ?? []),
+  );
 }
 
 export async function updateRace(

@@ -10,12 +10,16 @@ import {
   SAMPLE_EPOCH_MS,
   type RaceOptions,
 } from '@dev/sampleData/builders';
-import { createTestDatabase } from '@test/support/testDatabase';
+import { createConnection, createTestDatabase, openSqlite } from '@test/support/testDatabase';
 
 import { deleteItem, setArchived } from './archiveRepository';
 import { ALL_RACES, listRaceIds } from './historyRepository';
-import { getRace, saveRace } from './raceRepository';
+import { migrateDatabase, MIGRATIONS } from './migrations';
+import { getRace, saveRace, updateRace } from './raceRepository';
+import { encodeRace } from './raceRows';
 import { listPersonalRecords, listRecordRunnerIds } from './recordRepository';
+import { PERIOD_MS } from './searchPeriods';
+import { insertRows, type SqlConnection } from './sql';
 import { listTemplates } from './templateRepository';
 
 const athlete = buildAthlete('Maya Okafor');
@@ -86,6 +90,65 @@ describe('history search', () => {
     const { connection } = await createTestDatabase({ races });
 
     expect(await listRaceIds(connection, { ...ALL_RACES, searchText })).toEqual(expected);
+  });
+});
+
+describe('search periods', () => {
+  /** Races on both sides of period boundaries, newest first. Ivy runs in every second one. */
+  const races = [3 * PERIOD_MS, PERIOD_MS, PERIOD_MS - 1, 0, -1].map((startEpochMs, index) =>
+    buildEndedRace({
+      id: `race${index}`,
+      startEpochMs,
+      runners: [{ name: index % 2 === 0 ? 'Ivy' : 'Wren' }],
+    }),
+  );
+
+  function searchRaces(connection: SqlConnection, searchText: string) {
+    return listRaceIds(connection, { ...ALL_RACES, searchText });
+  }
+
+  it('give the matches of every period, newest first', async () => {
+    const { connection } = await createTestDatabase({ races });
+
+    expect(await searchRaces(connection, 'ivy')).toEqual(['race0', 'race2', 'race4']);
+  });
+
+  it('are filled by the migration from version 1', async () => {
+    const connection = createConnection(await openSqlite());
+    await migrateDatabase(connection, MIGRATIONS.slice(0, 1));
+    await insertRows(connection, 'races', races.map(encodeRace));
+
+    await migrateDatabase(connection);
+
+    expect(await searchRaces(connection, 'ivy')).toEqual(['race0', 'race2', 'race4']);
+  });
+
+  it('include a race when it ends', async () => {
+    const running = buildStartedRace();
+    const { connection } = await createTestDatabase();
+    await saveRace(connection, running, null);
+
+    await saveRace(connection, stopRace(running, 70_000), running);
+
+    expect(await searchRaces(connection, 'maya')).toEqual(['race']);
+  });
+
+  it('follow a renamed event', async () => {
+    const { connection } = await createTestDatabase({ races });
+
+    await updateRace(connection, 'race1', (race) => ({ ...race, eventName: 'State' }));
+
+    expect(await searchRaces(connection, 'state')).toEqual(['race1']);
+  });
+
+  it('keep no name of a deleted race', async () => {
+    const { connection } = await createTestDatabase({ races: [buildEndedRace()] });
+
+    await deleteItem(connection, 'race', 'race');
+
+    expect(await connection.getAllAsync('SELECT names FROM search_periods', [])).toEqual([
+      { names: '' },
+    ]);
   });
 });
 

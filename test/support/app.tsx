@@ -29,7 +29,7 @@ export async function runTimers(durationMs = 0) {
   }
 }
 
-export async function launchOnDevice(device: FakeDevice, initialUrl = '/') {
+async function launchOnDevice(device: FakeDevice, initialUrl = '/') {
   renderRouter('app', {
     initialUrl,
     wrapper: ({ children }) => <AppRoot services={device}>{children}</AppRoot>,

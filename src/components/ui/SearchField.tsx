@@ -11,10 +11,9 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText(text: string): void;
-  onFocus?(): void;
 }
 
-export function SearchField({ label, value, onChangeText, onFocus }: SearchFieldProps): ReactNode {
+export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
   return (
     <TextField
       isLabelHidden
@@ -22,7 +21,6 @@ export function SearchField({ label, value, onChangeText, onFocus }: SearchField
       placeholder={label}
       value={value}
       onChangeText={onChangeText}
-      onFocus={onFocus}
       autoCapitalize="none"
       returnKeyType="search"
       leading={

@@ -15,7 +15,7 @@ import { FieldError } from './FieldError';
 import { Column, Row } from './Flex';
 import { Text } from './Text';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   ref?: Ref<TextInput>;
   label: string;
   isLabelHidden?: boolean;
@@ -34,7 +34,6 @@ export function TextField({
   trailing,
   style,
   textStyle,
-  onFocus,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
@@ -58,10 +57,7 @@ export function TextField({
           maxFontSizeMultiplier={1.5}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accentText}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, leading === undefined && styles.paddedInput, textStyle]}
           {...inputProps}

@@ -10,12 +10,10 @@ import { ProgressCard } from '@/components/ui/ProgressCard';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen, ScreenToolbar } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { ALL_RACES, listRaceSummaries, preloadSearchKeys } from '@/database/historyRepository';
+import { ALL_RACES, listRaceSummaries } from '@/database/historyRepository';
 import type { RaceMode } from '@/domain/course/course';
 import { useLatestRace } from '@/hooks/queries';
 import { usePagedQuery } from '@/hooks/useDatabaseQuery';
-import { useRuntime } from '@/hooks/useRuntime';
-import { ignoreFailure } from '@/services/ignoreFailure';
 
 import { RaceList } from './RaceList';
 import { useHistoryExport } from './useHistoryExport';
@@ -28,7 +26,6 @@ const MODE_OPTIONS: Option<RaceMode | null>[] = [
 ];
 
 export function HistoryScreen(): ReactNode {
-  const { database } = useRuntime();
   const [filter, setFilter] = useState(ALL_RACES);
   const query = usePagedQuery(['races', filter], (connection, page) =>
     listRaceSummaries(connection, filter, page),
@@ -66,8 +63,6 @@ export function HistoryScreen(): ReactNode {
           <SearchField
             label="Search events or runners"
             value={filter.searchText}
-            // The races load from storage while the keyboard opens.
-            onFocus={() => ignoreFailure(database.runQuery(preloadSearchKeys))}
             onChangeText={(searchText) => setFilter({ ...filter, searchText })}
           />
           <ChipGroup
