@@ -39,11 +39,16 @@ export function TileButton({
   ...props
 }: TileButtonProps): ReactNode {
   const { fill, color } = VARIANTS[variant];
-  const backgroundColor = useTheme().colors[fill];
+  const { colors } = useTheme();
   return (
     <Touchable
       aria-busy={isBusy}
-      style={[styles.tile, flexStyles.center, { backgroundColor }, style]}
+      style={[
+        styles.tile,
+        flexStyles.center,
+        { backgroundColor: colors[fill], borderColor: colors.divider },
+        style,
+      ]}
       {...props}
     >
       {isBusy ? <Spinner color={color} /> : <Icon name={icon} color={color} />}
@@ -55,5 +60,11 @@ export function TileButton({
 }
 
 const styles = StyleSheet.create({
-  tile: { minHeight: 56, gap: 2, paddingVertical: SPACING.xs, borderRadius: RADIUS.control },
+  tile: {
+    minHeight: 56,
+    gap: 2,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+  },
 });

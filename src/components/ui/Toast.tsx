@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
 
@@ -80,17 +80,19 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Shows toasts over the header, or else above the tab bar or footer. A visible toast moves too. */
 export function ToastHost({ isOverHeader }: { isOverHeader: boolean }): ReactNode {
-  const top = useSafeAreaInsets().top + SPACING.xs;
-  const bottom = useBottomMargin() + TAB_BAR_HEIGHT + SPACING.sm;
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const headerPosition = {
+    top: useSafeAreaInsets().top + SPACING.xs,
+    marginHorizontal: SPACING.sm,
+  };
+  const bottomPosition = {
+    bottom: useBottomMargin() + TAB_BAR_HEIGHT + SPACING.sm,
+    marginHorizontal: Math.max(0, width - MAX_CONTENT_WIDTH) / 2 + SPACING.lg,
+  };
+
   return (
-    <View
-      style={[
-        useStyles().host,
-        isOverHeader
-          ? { top, marginHorizontal: SPACING.sm }
-          : { bottom, marginHorizontal: SPACING.lg },
-      ]}
-    >
+    <View style={[styles.host, isOverHeader ? headerPosition : bottomPosition]}>
       <ToastMessage type="app" config={TOAST_CONFIG} topOffset={0} />
     </View>
   );
@@ -106,7 +108,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   toast: {
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH - 2 * SPACING.lg,
     minHeight: TOAST_HEIGHT,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { MODE_ICONS } from '@/components/raceAppearance';
@@ -24,6 +25,9 @@ import { usePagedQuery } from '@/hooks/useDatabaseQuery';
 import { PersonalRecords } from './PersonalRecords';
 
 const LONG_NAME_LENGTH = 30;
+/** Estimates, from which the first render takes only as many races as fill the screen. */
+const HEADER_HEIGHT = 540;
+const ROW_HEIGHT = 80;
 
 interface AthleteProfileProps {
   athlete: Athlete;
@@ -62,6 +66,7 @@ function ProfileHeader({ athlete, raceCount, records }: AthleteProfileProps): Re
 
 export function AthleteProfile(props: AthleteProfileProps): ReactNode {
   const { athlete, records } = props;
+  const { height } = useWindowDimensions();
   const query = usePagedQuery(['athleteRaces', athlete.id], (connection, page) =>
     listAthleteRaces(connection, athlete.id, page),
   );
@@ -109,7 +114,7 @@ export function AthleteProfile(props: AthleteProfileProps): ReactNode {
       data={query.data}
       keyExtractor={(race) => race.raceId}
       renderItem={renderRace}
-      initialNumToRender={4}
+      initialNumToRender={Math.max(1, Math.ceil((height - HEADER_HEIGHT) / ROW_HEIGHT))}
       ListHeaderComponent={<ProfileHeader {...props} />}
       ListEmptyComponent={query.data ? emptyState : <QueryPlaceholder query={query} />}
       onEndReached={query.loadNextPage}

@@ -55,7 +55,7 @@ export function FullCard(card: CardProps): ReactNode {
           <LapProgress course={course} runner={runner} />
         </Column>
         <Metrics card={card} maxSize={metricSize} />
-        {hasTable && <SplitTable course={course} runner={runner} maxHeight={tableHeight} />}
+        {hasTable && <SplitTable card={card} maxHeight={tableHeight} />}
         {hasDetails && (
           <Row gap="sm" justify="flex-end" style={styles.detailRow}>
             {!hasTable && <EarlierSplits runner={runner} />}

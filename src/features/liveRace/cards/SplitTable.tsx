@@ -4,29 +4,38 @@ import { View } from 'react-native';
 import { flexStyles, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { createRange } from '@/domain/collections';
-import { getSplitLimit, type Course } from '@/domain/course/course';
-import type { Runner } from '@/domain/race/types';
+import { getSplitLimit } from '@/domain/course/course';
+import { getLastElapsedMs } from '@/domain/race/race';
 import { getSplitLabel } from '@/domain/results/runnerResult';
 import { formatTime } from '@/domain/time/formatTime';
 import { createThemedStyles } from '@/themes/ThemeContext';
+import { fitFontSize } from '@/themes/typography';
 
-import { NO_VALUE } from './cardContent';
+import { NO_VALUE, type CardProps } from './cardContent';
 
 const MIN_ROW_HEIGHT = 33;
-const MAX_ROW_HEIGHT = 64;
+const MAX_ROW_HEIGHT = 130;
+const MIN_TIME_SIZE = 22;
+/** The fraction of the card's width that a time may fill. */
+const TIME_WIDTH_RATIO = 0.24;
+const LABEL_RATIO = 0.6;
 
 interface SplitTableProps {
-  course: Course;
-  runner: Runner;
+  card: CardProps;
   maxHeight: number;
 }
 
 /** The latest splits with their elapsed times, followed by empty rows for the laps to come. */
-export function SplitTable({ course, runner, maxHeight }: SplitTableProps): ReactNode {
+export function SplitTable({ card, maxHeight }: SplitTableProps): ReactNode {
+  const { course, runner, width } = card;
   const styles = useStyles();
   const rowCount = Math.min(Math.floor(maxHeight / MIN_ROW_HEIGHT), getSplitLimit(course));
   const height = Math.min(maxHeight / rowCount, MAX_ROW_HEIGHT);
-  const timeSize = Math.max(22, height / 2);
+  const timeSize = fitFontSize(
+    formatTime(getLastElapsedMs(runner)),
+    width * TIME_WIDTH_RATIO,
+    Math.max(MIN_TIME_SIZE, height / 2),
+  );
   const firstIndex = Math.max(0, runner.splits.length - rowCount);
   return (
     <View>
@@ -34,7 +43,12 @@ export function SplitTable({ course, runner, maxHeight }: SplitTableProps): Reac
         const split = runner.splits[firstIndex + rowIndex];
         return (
           <Row key={rowIndex} style={[styles.row, { height }]}>
-            <Text variant="strong" size={timeSize * 0.6} color="textMuted" style={flexStyles.fill}>
+            <Text
+              variant="strong"
+              size={timeSize * LABEL_RATIO}
+              color="textMuted"
+              style={flexStyles.fill}
+            >
               {getSplitLabel(course, runner, firstIndex + rowIndex + 1)}
             </Text>
             <Text
