@@ -13,10 +13,16 @@ export interface Database {
   runTransaction(task: Task<unknown>): Promise<void>;
 }
 
+/** With the default of 2 MB, a large backup import writes and rereads index pages many times. */
+const MAX_CACHE_KIB = 16_384;
+
 /** Migrates the database behind `connection`. Rejects without changing a corrupt or newer one. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await migrateDatabase(connection);
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+  await connection.execAsync(`
+    PRAGMA journal_mode = WAL;
+    PRAGMA foreign_keys = ON;
+    PRAGMA cache_size = -${MAX_CACHE_KIB};`);
 
   let queueTail: Promise<unknown> = Promise.resolve();
 
