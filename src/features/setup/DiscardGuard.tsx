@@ -5,14 +5,14 @@ import { useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useRuntime } from '@/hooks/useRuntime';
 
-/** Asks before leaving the screen, by button or gesture, loses what the user entered. */
+/** Asks for confirmation before a navigation, by button or gesture, discards the input. */
 export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }): ReactNode {
   const navigation = useNavigation();
   const { raceStore } = useRuntime();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
-    // After Start, the input lives on in the ready race.
+    // After Start, the ready race holds the input.
     if (raceStore.getState().race?.state === 'ready') navigation.dispatch(action);
     else setBlockedAction(action);
   });
